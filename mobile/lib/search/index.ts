@@ -1,0 +1,4 @@
+export * from './filters';
+export * from './household';
+export * from './link';
+export * from './query';
