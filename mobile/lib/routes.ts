@@ -1,0 +1,30 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+
+/** Params that live in a link's query string. Anyone can type a link, so check them on reading. */
+export type LinkParams = Partial<Record<string, string>>;
+
+export type TabRoutes = {
+  Pets: undefined;
+  Bookings: undefined;
+  Search: LinkParams | undefined;
+  Chat: undefined;
+  Profile: undefined;
+  Listing: undefined;
+  Payouts: undefined;
+};
+
+export type StackRoutes = {
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  /** The other params carry the search over. */
+  Caregiver: { id: string } & LinkParams;
+  AddPet: undefined;
+  EditPet: { id: string };
+};
+
+declare global {
+  // eslint-disable-next-line @typescript-eslint/no-namespace -- how React Navigation types useNavigation
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- merges with the library's
+    interface RootParamList extends StackRoutes {}
+  }
+}
