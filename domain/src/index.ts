@@ -12,5 +12,6 @@ export * from './searchReply';
 export * from './serverInfo';
 export * from './services';
 export * from './stay';
+export * from './typedPrice';
 export * from './wallClock';
 export * from './weight';

@@ -10,6 +10,9 @@ const GRAMS_PER_UNIT: [RegExp, number][] = [
   [/^(lbs?|pounds?)$/, 453.59237],
 ];
 
+/** No pet weighs 1.2 g, so the separator in `1,200 g` marks thousands. */
+const THOUSANDS_OF_GRAMS = /^(\d{1,2})[., ](\d{3}\s*g)/;
+
 export const toGrams = (kg: number): number => Math.round(kg * 1000);
 
 function inRange(grams: number): Checked<number> {
@@ -21,7 +24,7 @@ function inRange(grams: number): Checked<number> {
 /** Reads `4.5`, `4,5`, ` 4.5 kg`, `900 g` or `10 lb` as kilograms, to the gram. */
 export function readWeightKg(input: number | string): Checked<number> {
   if (typeof input === 'number') return inRange(input * 1000);
-  const text = input.normalize('NFKC').trim().toLowerCase();
+  const text = input.normalize('NFKC').trim().toLowerCase().replace(THOUSANDS_OF_GRAMS, '$1$2');
   const [, amount, unit = ''] = /^(-?(?:\d+[.,]?\d*|[.,]\d+))\s*([a-z]*)\.?$/.exec(text) ?? [];
   const grams = GRAMS_PER_UNIT.find(([name]) => name.test(unit))?.[1];
   if (amount === undefined || grams === undefined) {
