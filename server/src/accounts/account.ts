@@ -1,0 +1,27 @@
+import type { Account, AccountInput } from '@nearpaw/domain';
+import { eq } from 'drizzle-orm';
+import { onlyRow, type Db } from '../db/database';
+import { users } from '../db/schema';
+import { requireOwnPhotos } from '../photos/ownership';
+
+export const toAccount = (user: typeof users.$inferSelect): Account => ({
+  id: user.id,
+  displayName: user.displayName,
+  city: user.city,
+  roles: user.roles,
+  avatarUrl: user.avatarUrl,
+  createdAt: user.createdAt.toISOString(),
+});
+
+export async function readAccount(db: Db, userId: string): Promise<Account> {
+  return toAccount(onlyRow(await db.select().from(users).where(eq(users.id, userId))));
+}
+
+export async function updateAccount(db: Db, userId: string, input: AccountInput): Promise<Account> {
+  const current = await readAccount(db, userId);
+  if (Object.keys(input).length === 0) return current;
+  await requireOwnPhotos(db, userId, [input.avatarUrl], [current.avatarUrl]);
+  return toAccount(
+    onlyRow(await db.update(users).set(input).where(eq(users.id, userId)).returning()),
+  );
+}

@@ -1,0 +1,34 @@
+import Fastify, { LogController } from 'fastify';
+import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import { requireSession } from './accounts/requireSession';
+import { accountRoutes } from './accounts/routes';
+import type { Context } from './context';
+import { sendError } from './http/errorHandler';
+import { metaRoutes } from './http/metaRoutes';
+import { describeRoutes } from './http/openapi';
+import { Refusal } from './http/refusal';
+import type { Api, Routes } from './http/routes';
+import { petRoutes } from './pets/routes';
+
+const BODY_LIMIT_BYTES = 64 * 1024;
+
+const FEATURES: Routes[] = [metaRoutes, accountRoutes, petRoutes];
+
+/** The whole HTTP server, not yet listening. `extraRoutes` carries the stand-ins' routes. */
+export async function buildApp(context: Context, extraRoutes: Routes[] = []): Promise<Api> {
+  const api: Api = Fastify({
+    logger: { level: context.settings.LOG_LEVEL },
+    logController: new LogController({ disableRequestLogging: true }),
+    bodyLimit: BODY_LIMIT_BYTES,
+    frameworkErrors: sendError,
+  }).withTypeProvider();
+  api.setValidatorCompiler(validatorCompiler);
+  api.setSerializerCompiler(serializerCompiler);
+  api.setErrorHandler(sendError);
+  api.setNotFoundHandler(() => {
+    throw new Refusal('missing', 'There is nothing at that address.');
+  });
+  await describeRoutes(api);
+  for (const routes of [requireSession, ...FEATURES, ...extraRoutes]) routes(api, context);
+  return api;
+}

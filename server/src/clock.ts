@@ -1,0 +1,6 @@
+/** All business time comes from here, never from `new Date()` or SQL's `now()`. */
+export interface Clock {
+  now(): Date;
+}
+
+export const systemClock: Clock = { now: () => new Date() };

@@ -1,0 +1,5 @@
+export * from './accounts';
+export * from './bookings';
+export * from './caregivers';
+export * from './pets';
+export * from './photos';

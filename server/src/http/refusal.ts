@@ -1,0 +1,21 @@
+/** The 4xx statuses that the API gives, by what they mean. */
+const STATUS = {
+  badInput: 400,
+  noSession: 401,
+  cardError: 402,
+  wrongParty: 403,
+  missing: 404,
+  wrongState: 409,
+  tooLarge: 413,
+  tooFast: 429,
+} as const;
+
+/** A request that we turn down. The message is shown to the user as it is. */
+export class Refusal extends Error {
+  readonly statusCode: number;
+
+  constructor(reason: keyof typeof STATUS, message: string) {
+    super(message);
+    this.statusCode = STATUS[reason];
+  }
+}

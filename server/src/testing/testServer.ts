@@ -1,0 +1,81 @@
+import { randomUUID } from 'node:crypto';
+import type { InjectOptions } from 'fastify';
+import { afterAll, beforeAll } from 'vitest';
+import { buildApp } from '../app';
+import type { Context } from '../context';
+import type { Api } from '../http/routes';
+import { readSettings } from '../settings';
+import { settableClock, type SettableClock } from '../stand-in/settableClock';
+import { freshDatabase } from './testDatabase';
+
+/** Where every test's clock starts. */
+export const TEST_NOW = new Date('2027-03-01T09:00:00Z');
+
+type Method = 'get' | 'post' | 'put' | 'patch' | 'delete';
+export type Answer = { status: number; body: ReturnType<typeof JSON.parse> };
+export type Client = Record<Method, (url: string, body?: object) => Promise<Answer>>;
+export type Person = Client & { id: string; token: string };
+
+export interface TestServer {
+  api: Api;
+  context: Context;
+  clock: SettableClock;
+  /** Calls with a token, or with none. */
+  client(token?: string): Client;
+  /** A new account with both roles. */
+  person(displayName?: string): Promise<Person>;
+  close(): Promise<void>;
+}
+
+function clientOf(api: Api, token?: string): Client {
+  const headers = token ? { authorization: `Bearer ${token}` } : {};
+  const call = (method: InjectOptions['method']) => async (url: string, payload?: object) => {
+    const reply = await api.inject({ method, url, headers, payload });
+    return { status: reply.statusCode, body: reply.body ? reply.json() : undefined };
+  };
+  return {
+    get: call('GET'),
+    post: call('POST'),
+    put: call('PUT'),
+    patch: call('PATCH'),
+    delete: call('DELETE'),
+  };
+}
+
+/** The real app, as an empty demo, on a database of its own. */
+export async function startTestServer(overrides: Partial<Context> = {}): Promise<TestServer> {
+  const clock = settableClock();
+  clock.set(TEST_NOW);
+  const context: Context = {
+    settings: readSettings({ LOG_LEVEL: 'error', RATE_LIMIT_PER_MINUTE: '10000000' }),
+    database: overrides.database ?? (await freshDatabase()),
+    clock,
+    demo: { cities: [], caregiverSubject: null },
+    ...overrides,
+  };
+  const api = await buildApp(context);
+  return {
+    api,
+    context,
+    clock,
+    client: (token) => clientOf(api, token),
+    person: async (displayName = 'Sample person') => {
+      const { body } = await clientOf(api).post('/auth/session', { subject: randomUUID() });
+      const client = clientOf(api, body.token);
+      await client.patch('/me', { displayName, roles: ['owner', 'caregiver'] });
+      return { ...client, id: body.user.id, token: body.token };
+    },
+    close: async () => {
+      await api.close();
+      await context.database.close();
+    },
+  };
+}
+
+/** One server for the tests of a file or `describe` block. */
+export function serverForSuite(overrides: Partial<Context> = {}): TestServer {
+  const server = {} as TestServer;
+  beforeAll(async () => void Object.assign(server, await startTestServer(overrides)));
+  afterAll(() => server.close());
+  return server;
+}
