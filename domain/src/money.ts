@@ -6,6 +6,8 @@ export const MAX_PRICE_CENTS = 1_000_000_000;
 
 /** From ISO 4217, since Intl reports other figures for HUF, IDR and more. */
 const DECIMALS = new Map(currencies.map(({ code, digits }) => [code, digits]));
+// The Caribbean guilder is newer than that table.
+DECIMALS.set('XCG', 2);
 
 export const currencyDecimals = (currency: string): number => DECIMALS.get(currency) ?? 2;
 

@@ -24,3 +24,11 @@ export const placeReply = z.object({
 export type Place = z.output<typeof placeReply>;
 
 export const placesReply = z.object({ items: z.array(placeReply), nextCursor: z.null() });
+
+export const nearestPlaceQuery = z.object({ lat: latField, lng: lngField });
+
+export const nearestPlaceReply = placeReply.extend({
+  /** The country's currency, as a default for a caregiver's prices. */
+  currency: z.string(),
+});
+export type NearestPlace = z.output<typeof nearestPlaceReply>;

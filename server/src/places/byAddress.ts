@@ -38,7 +38,12 @@ function mayStartTown(query: TypedQuery, start: number): boolean {
   return !ENDS_STREET.has(word) || ENDS_STREET.has(before) || /^\d+$/.test(before);
 }
 
-function readTown(table: PlaceTable, query: TypedQuery, start: number, nameEnd: number): TownReading[] {
+function readTown(
+  table: PlaceTable,
+  query: TypedQuery,
+  start: number,
+  nameEnd: number,
+): TownReading[] {
   const key = query.key(start, nameEnd);
   if (ENDS_STREET.has(key)) return [];
   const standsAlone = query.breaksAt(nameEnd) || hasDigit(query.word(nameEnd));
@@ -48,7 +53,8 @@ function readTown(table: PlaceTable, query: TypedQuery, start: number, nameEnd: 
     const { end, byCountryCode } = query.qualify(row, nameEnd, hasDigit);
     if (end === nameEnd && !standsAlone) return [];
     // `…, Oregon` is the state, and not the town of Oregon in Ohio.
-    const isOnlyRegion = end === nameEnd && table.isRegionKey(key) && !table.areaKeys(row).includes(key);
+    const isOnlyRegion =
+      end === nameEnd && table.isRegionKey(key) && !table.areaKeys(row).includes(key);
     if (isOnlyRegion && table.size(row) < METROPOLIS_SIZE) return [];
     return [{ row, own, start, end, byCountryCode }];
   });
@@ -82,7 +88,11 @@ export function readTowns(table: PlaceTable, query: TypedQuery): TownReading[] {
  * The US postcode in an address. Five digits may as well be a house number or a German or French
  * postcode, so the words around them have to agree.
  */
-export function readPostcode(table: PlaceTable, query: TypedQuery, towns: TownReading[]): number | undefined {
+export function readPostcode(
+  table: PlaceTable,
+  query: TypedQuery,
+  towns: TownReading[],
+): number | undefined {
   const at = query.words.findLastIndex((word) => /^\d{5}$/.test(word));
   const row = at < 0 ? undefined : query.named(at, at + 1)[0]?.row;
   if (row === undefined) return undefined;
@@ -104,16 +114,28 @@ export const looksLikeAddress = (query: TypedQuery): boolean =>
   query.partEnd(0) < query.length ||
   query.words.some((word) => hasDigit(word) || ENDS_STREET.has(word) || BEGINS_STREET.has(word));
 
-export function offerTowns(table: PlaceTable, query: TypedQuery, towns: TownReading[], ranking: Ranking): void {
+export function offerTowns(
+  table: PlaceTable,
+  query: TypedQuery,
+  towns: TownReading[],
+  ranking: Ranking,
+): void {
   for (const { row, own, byCountryCode } of towns) {
     const bonus = (own ? BONUS.ownName : 0) + (byCountryCode ? BONUS.countryCode : 0);
     ranking.offer(row, BONUS.qualified + bonus);
   }
 
   // The town may be half typed: `12 Oak Street, Portl`.
-  const start = query.words.findLastIndex((_, index) => query.breaksAt(index) && !hasDigit(query.word(index)));
+  const start = query.words.findLastIndex(
+    (_, index) => query.breaksAt(index) && !hasDigit(query.word(index)),
+  );
   const isUnexplained = towns.every((town) => town.start === start);
-  if (start > 0 && isUnexplained && query.partEnd(start) === query.length && !table.isRegionKey(query.key(start))) {
+  if (
+    start > 0 &&
+    isUnexplained &&
+    query.partEnd(start) === query.length &&
+    !table.isRegionKey(query.key(start))
+  ) {
     offerStartingWith(table, query.key(start), ranking);
   }
 }

@@ -6,7 +6,8 @@ import { nameKey } from './words';
 /** Offers the places whose name is, or starts with, `key`. */
 export function offerStartingWith(table: PlaceTable, key: string, ranking: Ranking): void {
   for (const { row, own } of table.named(key)) {
-    ranking.offer(row, BONUS.exact + (own ? BONUS.ownName : 0));
+    // Other scripts reduce to stray single letters: `إب` is not what `b` is after.
+    if (own || key.length > 1) ranking.offer(row, BONUS.exact + (own ? BONUS.ownName : 0));
   }
   table.eachStartingWith(key, (row, own) => ranking.offer(row, own ? BONUS.ownPrefix : 0));
 }

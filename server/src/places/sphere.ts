@@ -4,7 +4,11 @@ export type Vector = readonly [x: number, y: number, z: number];
 
 export function unitVector({ lat, lng }: GeoPoint): Vector {
   const ring = Math.cos(toRadians(lat));
-  return [ring * Math.cos(toRadians(lng)), ring * Math.sin(toRadians(lng)), Math.sin(toRadians(lat))];
+  return [
+    ring * Math.cos(toRadians(lng)),
+    ring * Math.sin(toRadians(lng)),
+    Math.sin(toRadians(lat)),
+  ];
 }
 
 /** The straight line between two unit vectors that lie `km` apart on the ground. */

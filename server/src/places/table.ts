@@ -153,7 +153,11 @@ export class PlaceTable {
     }
   }
 
-  private eachKeyBetween(from: string, to: string, visit: (row: number, own: boolean) => void): void {
+  private eachKeyBetween(
+    from: string,
+    to: string,
+    visit: (row: number, own: boolean) => void,
+  ): void {
     const { keyTarget } = this.columns;
     const end = lowerBound(keyTarget.length, (index) => this.key(index) < to);
     for (let at = lowerBound(end, (index) => this.key(index) < from); at < end; at++) {

@@ -107,7 +107,8 @@ export class TypedQuery {
     this.cities.set(key, cities);
     return cities.some(
       (city) =>
-        table.size(city) > table.size(row) && table.kmBetween(city, table.point(row)) <= CITY_REACH_KM,
+        table.size(city) > table.size(row) &&
+        table.kmBetween(city, table.point(row)) <= CITY_REACH_KM,
     );
   }
 }

@@ -1,9 +1,11 @@
+import { existsSync } from 'node:fs';
 import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import type { TestProject } from 'vitest/node';
 import { openEmbedded } from '../db/embedded';
 import { openPostgres } from '../db/postgres';
+import { GAZETTEER_FILE } from '../places/file';
 import { runOnce, startPostgres } from './localPostgres';
 
 declare module 'vitest' {
@@ -14,6 +16,7 @@ declare module 'vitest' {
 }
 
 export default async function prepareTemplate(project: TestProject): Promise<() => Promise<void>> {
+  if (!existsSync(GAZETTEER_FILE)) await import('../places/build/main');
   if (project.name === 'postgres') {
     const { baseUrl, stop } = await startPostgres({ fsync: 'off', max_connections: '300' });
     await runOnce(`${baseUrl}postgres`, 'create database migrated');

@@ -4,6 +4,7 @@ import { afterAll, beforeAll } from 'vitest';
 import { buildApp } from '../app';
 import type { Context } from '../context';
 import type { Api } from '../http/routes';
+import { loadGazetteer } from '../places/gazetteer';
 import { readSettings } from '../settings';
 import { settableClock, type SettableClock } from '../stand-in/settableClock';
 import { freshDatabase } from './testDatabase';
@@ -50,6 +51,7 @@ export async function startTestServer(overrides: Partial<Context> = {}): Promise
     settings: readSettings({ LOG_LEVEL: 'error', RATE_LIMIT_PER_MINUTE: '10000000' }),
     database: overrides.database ?? (await freshDatabase()),
     clock,
+    gazetteer: loadGazetteer(),
     demo: { cities: [], caregiverSubject: null },
     ...overrides,
   };

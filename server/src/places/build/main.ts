@@ -14,4 +14,6 @@ mkdirSync(dirname(GAZETTEER_FILE), { recursive: true });
 writeFileSync(draft, bytes);
 renameSync(draft, GAZETTEER_FILE);
 
-console.log(`Packed ${sources.length} places and postcodes into ${Math.round(bytes.length / 1e6)} MB.`);
+console.log(
+  `Packed ${sources.length} places and postcodes into ${Math.round(bytes.length / 1e6)} MB.`,
+);

@@ -28,9 +28,15 @@ function nameIndex(places: SourcePlace[]): Pick<Columns, 'keyText' | 'keyEnds' |
   });
 
   const keyAt = (index: number): string => keys[index] ?? '';
-  const order = [...keys.keys()].sort((a, b) => (keyAt(a) < keyAt(b) ? -1 : keyAt(a) > keyAt(b) ? 1 : 0));
+  const order = [...keys.keys()].sort((a, b) =>
+    keyAt(a) < keyAt(b) ? -1 : keyAt(a) > keyAt(b) ? 1 : 0,
+  );
   const { text, ends } = packStrings(order.map(keyAt));
-  return { keyText: text, keyEnds: ends, keyTarget: new Uint32Array(order.map((index) => targets[index] ?? 0)) };
+  return {
+    keyText: text,
+    keyEnds: ends,
+    keyTarget: new Uint32Array(order.map((index) => targets[index] ?? 0)),
+  };
 }
 
 export function packGazetteer(sources: SourcePlace[]): Packed {
@@ -50,7 +56,11 @@ export function packGazetteer(sources: SourcePlace[]): Packed {
   const names = packStrings(places.map((place) => place.name));
 
   return {
-    lists: { zones: zones.distinct, countries: countries.distinct, regionKeys: described.regionKeys },
+    lists: {
+      zones: zones.distinct,
+      countries: countries.distinct,
+      regionKeys: described.regionKeys,
+    },
     columns: {
       lat: Int32Array.from(places, ({ lat }) => Math.round(lat * DEGREE)),
       lng: Int32Array.from(places, ({ lng }) => Math.round(lng * DEGREE)),
