@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import { palette, radius, type IconName } from '@/constants';
+import { Icon } from './Icon';
+import { Photo } from './Photo';
+import { Txt } from './Txt';
+
+interface Props {
+  name: string;
+  uri?: string | null;
+  /** In place of the initial, such as a pet's type. */
+  icon?: IconName;
+  size?: number;
+  /** For use on the gradient. */
+  ringed?: boolean;
+}
+
+export function Avatar({ name, uri, icon, size = 44, ringed }: Props): ReactElement {
+  const [initial = ''] = name.trim();
+  return (
+    <Photo
+      uri={uri}
+      style={[
+        { width: size, height: size, borderRadius: radius.pill },
+        ringed && { borderWidth: 2, borderColor: palette.onBrand },
+      ]}
+      fallback={
+        icon ? (
+          <Icon name={icon} size={size * 0.55} color={palette.brand} />
+        ) : (
+          <Txt
+            color="brandDark"
+            bold
+            allowFontScaling={false}
+            style={{ fontSize: size * 0.4, lineHeight: size * 0.55 }}
+          >
+            {initial.toUpperCase()}
+          </Txt>
+        )
+      }
+    />
+  );
+}

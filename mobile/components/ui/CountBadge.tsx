@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { palette, radius, space } from '@/constants';
+import { Txt } from './Txt';
+
+/** The red count on the top right corner of its parent, whose label must say the number too. */
+export function CountBadge({ count }: { count: number }): ReactElement | null {
+  if (count <= 0) return null;
+  return (
+    <View aria-hidden style={styles.badge}>
+      <Txt variant="tiny" color="onBrand" bold maxFontSizeMultiplier={1.3}>
+        {count > 99 ? '99+' : count}
+      </Txt>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  badge: {
+    position: 'absolute',
+    top: -space.xs,
+    right: -space.xs,
+    minWidth: 19,
+    alignItems: 'center',
+    paddingHorizontal: space.xs,
+    borderRadius: radius.pill,
+    borderWidth: 2,
+    borderColor: palette.card,
+    backgroundColor: palette.error,
+  },
+});

@@ -1,0 +1,50 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { palette, space, tones, type IconName, type Tone } from '@/constants';
+import { Button } from './Button';
+import { IconBadge } from './IconBadge';
+import { Txt } from './Txt';
+
+interface Props {
+  icon: IconName;
+  title: string;
+  message?: string;
+  tone?: Tone;
+  action?: { label: string; onPress: () => void };
+  children?: ReactNode;
+}
+
+const MINT = { ink: palette.brand, ground: palette.brandHalo };
+
+/** Fills the place of content that is empty or failed, and says what to do next. */
+export function Notice({ icon, title, message, tone, action, children }: Props): ReactElement {
+  return (
+    <View style={styles.notice}>
+      <IconBadge icon={icon} tint={tone ? tones[tone] : MINT} size={72} round />
+      <View role={tone === 'error' ? 'alert' : undefined} style={styles.words}>
+        <Txt role="heading" variant="heading" center>
+          {title}
+        </Txt>
+        {message ? (
+          <Txt color="muted" center>
+            {message}
+          </Txt>
+        ) : null}
+      </View>
+      {action && <Button compact {...action} style={styles.action} />}
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.md,
+    padding: space.lg,
+  },
+  words: { gap: space.xs, maxWidth: '100%' },
+  action: { paddingHorizontal: space.lg },
+});

@@ -1,0 +1,82 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { use, type ReactElement, type ReactNode } from 'react';
+import {
+  KeyboardAvoidingView,
+  RefreshControl,
+  ScrollView,
+  StyleSheet,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { palette, radius, shadow, space } from '@/constants';
+
+interface Props {
+  /** Fixed above the content. It keeps itself clear of the status bar. */
+  header?: ReactNode;
+  /** Fixed below the content, above the keyboard. */
+  footer?: ReactNode;
+  /** False for content that scrolls by itself, such as a list; it then gets no padding. */
+  scroll?: boolean;
+  onRefresh?: () => void;
+  refreshing?: boolean;
+  contentStyle?: StyleProp<ViewStyle>;
+  children: ReactNode;
+}
+
+export function Screen({
+  header,
+  footer,
+  scroll = true,
+  onRefresh,
+  refreshing = false,
+  contentStyle,
+  children,
+}: Props): ReactElement {
+  const insets = useSafeAreaInsets();
+  const aboveTabs = use(BottomTabBarHeightContext) !== undefined;
+  const bottom = aboveTabs ? space.md : insets.bottom;
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={[styles.page, !header && { paddingTop: insets.top }]}
+    >
+      {header}
+      {scroll ? (
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          refreshControl={
+            onRefresh && <RefreshControl {...{ refreshing, onRefresh }} tintColor={palette.brand} />
+          }
+          contentContainerStyle={[
+            styles.content,
+            { paddingBottom: space.lg + (footer ? 0 : bottom) },
+            contentStyle,
+          ]}
+        >
+          {children}
+        </ScrollView>
+      ) : (
+        <View style={[styles.fill, contentStyle]}>{children}</View>
+      )}
+      {footer ? (
+        <View style={[styles.footer, { paddingBottom: space.md + bottom }]}>{footer}</View>
+      ) : null}
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { flex: 1, backgroundColor: palette.page },
+  fill: { flex: 1 },
+  content: { flexGrow: 1, padding: space.md, gap: space.md },
+  footer: {
+    padding: space.md,
+    gap: space.sm,
+    borderTopLeftRadius: radius.xl,
+    borderTopRightRadius: radius.xl,
+    backgroundColor: palette.card,
+    ...shadow.bar,
+  },
+});

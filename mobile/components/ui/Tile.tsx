@@ -1,0 +1,92 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { palette, radius, shadow, space, tones, type IconName, type Tint } from '@/constants';
+import { Icon } from './Icon';
+import { Tap, type TapProps } from './Tap';
+import { Txt } from './Txt';
+
+interface Props extends Omit<TapProps, 'children'> {
+  icon: IconName;
+  tint?: Tint;
+  /** In place of the icon, such as a pet's photo. */
+  picture?: ReactNode;
+  count?: number;
+  /** What a screen reader says; by default the label and the count. */
+  spoken?: string;
+}
+
+export function Tile({
+  icon,
+  tint = tones.brand,
+  picture,
+  count,
+  label,
+  spoken = count === undefined ? label : `${label}, ${count}`,
+  role = 'checkbox',
+  style,
+  ...tap
+}: Props): ReactElement {
+  const { selected } = tap;
+  const ink = count === 0 ? 'muted' : 'text';
+  const shown = count === 0 ? tones.neutral : tint;
+  return (
+    <Tap {...tap} role={role} label={spoken} style={[styles.tile, selected && styles.on, style]}>
+      <View style={[styles.disc, { backgroundColor: selected ? palette.glass : shown.ground }]}>
+        {picture ?? <Icon name={icon} color={selected ? palette.onBrand : shown.ink} />}
+      </View>
+      <Txt variant="tiny" color={selected ? 'onBrand' : ink} bold numberOfLines={1}>
+        {label}
+      </Txt>
+      {count !== undefined && (
+        <View style={[styles.corner, styles.count]}>
+          <Txt variant="tiny" color={count === 0 ? 'muted' : 'brandDark'} bold>
+            {count > 999 ? '999+' : count}
+          </Txt>
+        </View>
+      )}
+      {selected && (
+        <View style={[styles.corner, styles.tick]}>
+          <Icon name="check" size={14} color={palette.onBrand} />
+        </View>
+      )}
+    </Tap>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: {
+    minWidth: 64,
+    maxWidth: 160,
+    minHeight: 64,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.xxs,
+    paddingHorizontal: space.xs + space.xxs,
+    paddingTop: space.sm,
+    paddingBottom: space.xs,
+    borderRadius: radius.lg,
+    backgroundColor: palette.card,
+    ...shadow.card,
+  },
+  on: { backgroundColor: palette.brand },
+  disc: {
+    width: 32,
+    height: 32,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.pill,
+    overflow: 'hidden',
+  },
+  corner: { position: 'absolute', top: space.xxs },
+  count: {
+    right: space.xxs,
+    minWidth: 18,
+    alignItems: 'center',
+    paddingHorizontal: space.xxs + 1,
+    borderRadius: radius.pill,
+    borderWidth: 1,
+    borderColor: palette.line,
+    backgroundColor: palette.card,
+  },
+  tick: { left: space.xs, top: space.xs },
+});
