@@ -2,6 +2,7 @@ export * from './accounts';
 export * from './caregivers';
 export * from './fields';
 export * from './geo';
+export * from './listing';
 export * from './matching';
 export * from './money';
 export * from './pets';

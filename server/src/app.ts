@@ -2,6 +2,7 @@ import Fastify, { LogController } from 'fastify';
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 import { requireSession } from './accounts/requireSession';
 import { accountRoutes } from './accounts/routes';
+import { caregiverRoutes } from './caregivers/routes';
 import type { Context } from './context';
 import { sendError } from './http/errorHandler';
 import { metaRoutes } from './http/metaRoutes';
@@ -13,7 +14,7 @@ import { placeRoutes } from './places/routes';
 
 const BODY_LIMIT_BYTES = 64 * 1024;
 
-const FEATURES: Routes[] = [metaRoutes, accountRoutes, petRoutes, placeRoutes];
+const FEATURES: Routes[] = [metaRoutes, accountRoutes, petRoutes, placeRoutes, caregiverRoutes];
 
 /** The whole HTTP server, not yet listening. `extraRoutes` carries the stand-ins' routes. */
 export async function buildApp(context: Context, extraRoutes: Routes[] = []): Promise<Api> {
