@@ -1,0 +1,1 @@
+export { PlaceField, type PlaceFieldHandle } from './PlaceField';
