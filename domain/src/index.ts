@@ -6,6 +6,7 @@ export * from './listing';
 export * from './matching';
 export * from './money';
 export * from './pets';
+export * from './photos';
 export * from './places';
 export * from './pricing';
 export * from './searchQuery';

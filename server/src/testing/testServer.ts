@@ -6,6 +6,7 @@ import type { Context } from '../context';
 import type { Api } from '../http/routes';
 import { loadGazetteer } from '../places/gazetteer';
 import { readSettings } from '../settings';
+import { standInRoutes } from '../stand-in/routes';
 import { settableClock, type SettableClock } from '../stand-in/settableClock';
 import { freshDatabase } from './testDatabase';
 
@@ -55,7 +56,7 @@ export async function startTestServer(overrides: Partial<Context> = {}): Promise
     demo: { cities: [], caregiverSubject: null },
     ...overrides,
   };
-  const api = await buildApp(context);
+  const api = await buildApp(context, context.demo ? [standInRoutes(clock)] : []);
   return {
     api,
     context,
