@@ -5,3 +5,4 @@ const fromRoot = (path: string): string => fileURLToPath(new URL(`../../${path}`
 
 export const MIGRATIONS_DIR = fromRoot('server/migrations');
 export const DIST_DIR = fromRoot('dist');
+export const WEB_DIR = fromRoot('dist/web');

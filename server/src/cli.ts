@@ -1,0 +1,49 @@
+#!/usr/bin/env node
+import { readSettings, StartupProblem, type Settings } from './settings';
+import { setUpDemo } from './startup/demo';
+import { setUpMarketplace } from './startup/marketplace';
+import { serve, type Setup } from './startup/serve';
+
+const HELP = `Usage: nearpaw <command>
+
+Commands:
+  demo    Try Nearpaw with sample caregivers. Nothing is kept.
+  start   Run a marketplace: on PostgreSQL with DATABASE_URL, else as a trial in DATA_DIR.
+  help    Show this text.
+
+Settings are environment variables:
+  PORT, HOST              Where to listen (3000, 127.0.0.1). PORT=0 takes any free port.
+  DATABASE_URL            postgres://user:password@host/database
+  DATA_DIR                Where a trial keeps its data (.data)
+  MAPBOX_TOKEN            A public pk. token, for map tiles
+  RATE_LIMIT_PER_MINUTE   Scales every rate limit (1200)
+  DEMO_DATA               samples, or none for an empty demo
+  LOG_LEVEL               debug, info, warn, error or silent (info)`;
+
+const COMMANDS = new Map<string, (settings: Settings) => Promise<Setup>>([
+  ['demo', setUpDemo],
+  ['start', setUpMarketplace],
+]);
+
+/** Keeps listening after the first signal: under npm, one Ctrl-C arrives twice. */
+const stopSignal = (): Promise<void> =>
+  new Promise((stop) => process.on('SIGINT', () => stop()).on('SIGTERM', () => stop()));
+
+async function runCommand(args: string[]): Promise<void> {
+  if (args.length === 0 || args.some((arg) => ['help', '--help', '-h'].includes(arg))) {
+    console.log(HELP);
+    return;
+  }
+  const typed = args.join(' ');
+  const setUp = COMMANDS.get(typed);
+  if (!setUp) throw new StartupProblem(`There is no command "${typed}". See "nearpaw help".`);
+  const setup = await setUp(readSettings(process.env));
+  await serve(setup, stopSignal());
+}
+
+try {
+  await runCommand(process.argv.slice(2));
+} catch (error) {
+  console.error(error instanceof StartupProblem ? error.message : error);
+  process.exit(1);
+}
