@@ -14,6 +14,8 @@ await build({
   // The package's own dependencies hold native code or WebAssembly, which can't be bundled.
   external: Object.keys(manifest.dependencies),
   // The CommonJS libraries in the bundle still call `require` for Node's own modules.
-  banner: { js: `const require = process.getBuiltinModule('module').createRequire(import.meta.url);` },
+  banner: {
+    js: `const require = process.getBuiltinModule('module').createRequire(import.meta.url);`,
+  },
 });
 renameSync(draft, manifest.bin.nearpaw);
