@@ -2,10 +2,12 @@ import { Image } from 'expo-image';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { palette, type IconName } from '@/constants';
+import { serverUrl } from '@/lib/api';
 import { Icon } from './Icon';
 import { useStillness } from './motion';
 
 interface Props {
+  /** A whole address, or a path from the server. */
   uri?: string | null;
   /** Left out where the picture is decoration. */
   label?: string;
@@ -28,7 +30,7 @@ export function Photo({ uri, label, icon = 'paw', fallback, style }: Props): Rea
       {fallback ?? <Icon name={icon} size={28} color={palette.brand} />}
       {uri && uri !== failed ? (
         <Image
-          source={{ uri }}
+          source={{ uri: serverUrl(uri) }}
           recyclingKey={uri}
           accessibilityLabel=""
           transition={still ? 0 : 150}
