@@ -1,5 +1,5 @@
 import { offerStartingWith } from './byName';
-import { BONUS, type Ranking } from './ranking';
+import { BONUS, isTelling, METROPOLIS_SIZE, nameBonus, type Ranking } from './ranking';
 import type { Named, PlaceTable } from './table';
 import { CITY_REACH_KM, type TypedQuery } from './typedQuery';
 import { nameKey } from './words';
@@ -14,9 +14,6 @@ const ENDS_STREET = wordSet(
 const BEGINS_STREET = wordSet(
   'rue via viale piazza calle carrer avenida rua ulica de du des del della di da do la',
 );
-
-/** log10 of the population from which a city is known by a code, or outranks a region's name. */
-const METROPOLIS_SIZE = 5.7;
 
 const hasDigit = (word: string): boolean => /\d/.test(word);
 const isHouseNumber = (word: string): boolean => /^\d{1,4}[a-z]?$/.test(word);
@@ -49,7 +46,7 @@ function readTown(
   const standsAlone = query.breaksAt(nameEnd) || hasDigit(query.word(nameEnd));
 
   return query.named(start, nameEnd).flatMap(({ row, own }) => {
-    if (table.size(row) < METROPOLIS_SIZE && !own && key.length <= 3) return [];
+    if (!isTelling(table, key, { row, own })) return [];
     const { end, byCountryCode } = query.qualify(row, nameEnd, hasDigit);
     if (end === nameEnd && !standsAlone) return [];
     // `…, Oregon` is the state, and not the town of Oregon in Ohio.
@@ -121,8 +118,7 @@ export function offerTowns(
   ranking: Ranking,
 ): void {
   for (const { row, own, byCountryCode } of towns) {
-    const bonus = (own ? BONUS.ownName : 0) + (byCountryCode ? BONUS.countryCode : 0);
-    ranking.offer(row, BONUS.qualified + bonus);
+    ranking.offer(row, BONUS.qualified + nameBonus(own, byCountryCode));
   }
 
   // The town may be half typed: `12 Oak Street, Portl`.

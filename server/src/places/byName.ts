@@ -1,13 +1,12 @@
-import { BONUS, type Ranking } from './ranking';
+import { BONUS, isTelling, nameBonus, type Ranking } from './ranking';
 import type { PlaceTable } from './table';
 import type { TypedQuery } from './typedQuery';
 import { nameKey } from './words';
 
 /** Offers the places whose name is, or starts with, `key`. */
 export function offerStartingWith(table: PlaceTable, key: string, ranking: Ranking): void {
-  for (const { row, own } of table.named(key)) {
-    // Other scripts reduce to stray single letters: `إب` is not what `b` is after.
-    if (own || key.length > 1) ranking.offer(row, BONUS.exact + (own ? BONUS.ownName : 0));
+  for (const named of table.named(key)) {
+    if (isTelling(table, key, named)) ranking.offer(named.row, BONUS.exact + nameBonus(named.own));
   }
   table.eachStartingWith(key, (row, own) => ranking.offer(row, own ? BONUS.ownPrefix : 0));
 }
@@ -17,7 +16,7 @@ export function offerByName(table: PlaceTable, query: TypedQuery, ranking: Ranki
   for (let nameEnd = 1; nameEnd <= query.partEnd(0) && nameEnd < query.length; nameEnd++) {
     for (const { row, own } of query.named(0, nameEnd)) {
       const { end, byCountryCode } = query.qualify(row, nameEnd);
-      const bonus = (own ? BONUS.ownName : 0) + (byCountryCode ? BONUS.countryCode : 0);
+      const bonus = nameBonus(own, byCountryCode);
       if (end === query.length) {
         const isLabel = nameKey(table.label(row)) === query.key(0);
         ranking.offer(row, BONUS.qualified + bonus + (isLabel ? BONUS.label : 0));

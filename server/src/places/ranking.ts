@@ -1,6 +1,6 @@
 import { EARTH_RADIUS_KM, type GeoPoint } from '@nearpaw/domain';
 import { unitVector, type Vector } from './sphere';
-import type { PlaceTable } from './table';
+import type { Named, PlaceTable } from './table';
 
 /** Scores count in powers of ten of population: one point is worth ten times the people. */
 export const BONUS = {
@@ -15,6 +15,19 @@ export const BONUS = {
   /** `Salem, IN` means Indiana before India. */
   countryCode: -4,
 };
+
+export const nameBonus = (own: boolean, byCountryCode = false): number =>
+  (own ? BONUS.ownName : 0) + (byCountryCode ? BONUS.countryCode : 0);
+
+/** log10 of the population from which a city is known by a code, or outranks a region's name. */
+export const METROPOLIS_SIZE = 5.7;
+
+/**
+ * Very short other names are mostly airport codes and stumps of transliteration, which would crowd
+ * out what is being typed. They count for the likes of `NYC` and `LA` only.
+ */
+export const isTelling = (table: PlaceTable, key: string, { row, own }: Named): boolean =>
+  own || key.length > 3 || (key.length > 1 && table.size(row) >= METROPOLIS_SIZE);
 
 /** Nearness is worth this much on the spot, and half of it at HALF_NEAR_KM. */
 const NEAR_BONUS = 3;
