@@ -3,7 +3,7 @@ import { textField } from './fields';
 import { latField, lngField } from './geo';
 
 export const placesQuery = z.object({
-  q: textField('The place', 200),
+  q: textField('The place', 200).default(''),
   /** Where the user is, if known: nearer places rank higher. */
   lat: latField.optional(),
   lng: lngField.optional(),

@@ -8,7 +8,10 @@ export function offerStartingWith(table: PlaceTable, key: string, ranking: Ranki
   for (const named of table.named(key)) {
     if (isTelling(table, key, named)) ranking.offer(named.row, BONUS.exact + nameBonus(named.own));
   }
-  table.eachStartingWith(key, (row, own) => ranking.offer(row, own ? BONUS.ownPrefix : 0));
+  table.eachStartingWith(key, (row, own) => {
+    // Every large city has some foreign name under any one or two letters.
+    if (own || key.length > 2) ranking.offer(row, own ? BONUS.ownPrefix : 0);
+  });
 }
 
 /** Reads the query as a name, alone or followed by where the place lies. */

@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 import type { GeoPoint, Place } from '@nearpaw/domain';
-import zoneAt from '@photostructure/tz-lookup';
+import mappedZone from '@photostructure/tz-lookup';
 import { publicAreaLabel } from './areaLabel';
 import { looksLikeAddress, offerTowns, readPostcode, readTowns } from './byAddress';
 import { offerByName } from './byName';
@@ -31,17 +31,28 @@ const OWN_ZONE_KM = 30;
 export function loadGazetteer(): Gazetteer {
   const table = new PlaceTable(decodeGazetteer(readFileSync(GAZETTEER_FILE)));
 
-  function zoneNear(row: number, point: GeoPoint): string {
-    const isClose = table.kmBetween(row, point) <= OWN_ZONE_KM;
-    return isClose ? table.timeZone(row) : zoneAt(point.lat, point.lng);
+  /** The zone at a point whose nearest place is `row`. */
+  function zoneAt(point: GeoPoint, row: number): string {
+    const countryCode = table.countryCode(row);
+    const witness = table.timeZone(row)
+      ? row
+      : table.nearest(
+          point,
+          (other) => table.timeZone(other) !== '' && table.countryCode(other) === countryCode,
+        );
+    const isClose = table.kmBetween(witness, point) <= OWN_ZONE_KM;
+    return isClose ? table.timeZone(witness) : mappedZone(point.lat, point.lng);
   }
 
   function placeAt(row: number): Place {
-    const [point, countryCode] = [table.point(row), table.countryCode(row)];
-    const timeZone = table.isPostcode(row)
-      ? zoneNear(table.nearest(point, countryCode), point)
-      : table.timeZone(row);
-    return { label: table.label(row), name: table.name(row), ...point, timeZone, countryCode };
+    const point = table.point(row);
+    return {
+      label: table.label(row),
+      name: table.name(row),
+      ...point,
+      timeZone: zoneAt(point, row),
+      countryCode: table.countryCode(row),
+    };
   }
 
   function find(q: string, near?: GeoPoint): Place[] {
@@ -66,7 +77,7 @@ export function loadGazetteer(): Gazetteer {
     find,
     nearest(point) {
       const row = table.nearest(point);
-      return { ...placeAt(row), timeZone: zoneNear(row, point) };
+      return { ...placeAt(row), timeZone: zoneAt(point, row) };
     },
     areaLabelFor: (point, typed) => publicAreaLabel(table, point, typed),
     around: (point, km) => table.within(point, km).map(placeAt),

@@ -57,6 +57,7 @@ export class PlaceTable {
     return this.columns.postcode[row] !== 0;
   }
 
+  /** Empty for postcodes and the places that came without one. */
   timeZone(row: number): string {
     return this.lists.zones[this.columns.zone[row] ?? 0] ?? '';
   }
@@ -105,15 +106,13 @@ export class PlaceTable {
     this.eachKeyBetween(prefix, prefix + PAST_KEYS, visit);
   }
 
-  /** The nearest town or neighbourhood, if asked only within one country. */
-  nearest(point: GeoPoint, countryCode?: string): number {
+  /** The nearest town or neighbourhood, of those that `accepts` lets through. */
+  nearest(point: GeoPoint, accepts: (row: number) => boolean = () => true): number {
     const from = unitVector(point);
     let best = { row: 0, chord: Infinity };
     this.sweep(point, (row) => {
       const chord = this.chord(row, from);
-      if (chord < best.chord && (!countryCode || this.countryCode(row) === countryCode)) {
-        best = { row, chord };
-      }
+      if (chord < best.chord && accepts(row)) best = { row, chord };
       return best.chord;
     });
     return best.row;

@@ -71,7 +71,7 @@ export function describeAreas(places: SourcePlace[]): { areas: Area[]; regionKey
 
   const citiesIn = remembered<SourcePlace[]>(() => []);
   for (const place of places) {
-    const isCity = !place.isNeighbourhood && place.population >= 10 ** CITY_SIZE;
+    const isCity = !place.mayBeNeighbourhood && place.population >= 10 ** CITY_SIZE;
     if (isCity) citiesIn(place.regionCode).push(place);
   }
   const keysOf = remembered((code) => {
@@ -81,7 +81,7 @@ export function describeAreas(places: SourcePlace[]): { areas: Area[]; regionKey
 
   const taken = new Set<string>();
   const areas = places.map((place) => {
-    const city = place.isNeighbourhood ? cityOf(place, citiesIn(place.regionCode)) : undefined;
+    const city = place.mayBeNeighbourhood ? cityOf(place, citiesIn(place.regionCode)) : undefined;
     const region = regionOf(place.regionCode).name;
     const country = countryOf(place.countryCode).name;
     const keys = keysOf(place.countyCode);

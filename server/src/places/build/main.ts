@@ -2,10 +2,12 @@ import { mkdirSync, renameSync, writeFileSync } from 'node:fs';
 import { dirname } from 'node:path';
 import { GAZETTEER_FILE } from '../file';
 import { encodeGazetteer } from '../format';
+import { readNewerPlaces } from './newerPlaces';
 import { packGazetteer } from './pack';
 import { readPlaces, readPostcodes } from './sources';
 
-const sources = [...readPlaces(), ...readPostcodes()];
+const places = readPlaces();
+const sources = [...places, ...readNewerPlaces(places), ...readPostcodes()];
 const bytes = encodeGazetteer(packGazetteer(sources));
 
 // A server that starts meanwhile must never read half a file.
