@@ -1,21 +1,29 @@
-import type { ReactNode } from 'react';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import type { ReactElement } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
+import { AccountGate } from '@/components/auth';
+import { CrashGuard, PhoneColumn } from '@/components/shell';
+import { FeedbackProvider } from '@/components/ui';
 import { appStore } from '@/redux/appStore';
 import { AccountCache } from './AccountCache';
 import { Navigator } from './Navigator';
 
-export function App(): ReactNode {
+export function App(): ReactElement {
   return (
-    <GestureHandlerRootView>
-      <SafeAreaProvider>
-        <Provider store={appStore}>
-          <AccountCache>
-            <Navigator />
-          </AccountCache>
-        </Provider>
-      </SafeAreaProvider>
-    </GestureHandlerRootView>
+    <SafeAreaProvider>
+      <PhoneColumn>
+        <CrashGuard>
+          <Provider store={appStore}>
+            <AccountCache>
+              <FeedbackProvider>
+                <AccountGate>
+                  <Navigator />
+                </AccountGate>
+              </FeedbackProvider>
+            </AccountCache>
+          </Provider>
+        </CrashGuard>
+      </PhoneColumn>
+    </SafeAreaProvider>
   );
 }

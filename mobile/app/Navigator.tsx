@@ -1,26 +1,53 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
-import { NavigationContainer } from '@react-navigation/native';
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { Suspense, type ReactNode } from 'react';
+import { StatusBar } from 'expo-status-bar';
+import type { ReactElement } from 'react';
+import { ScreenFrame } from '@/components/shell';
+import { useStillness } from '@/components/ui';
+import { palette } from '@/constants';
+import { useRole } from '@/hooks/useRole';
+import { pageTitle } from '@/lib/pageTitle';
 import type { StackRoutes } from '@/lib/routes';
-import { CaregiverScreen } from './laterScreens';
+import { laterScreen } from './laterScreen';
 import { linking } from './linking';
 import { RoleTabs } from './RoleTabs';
 
 const Stack = createNativeStackNavigator<StackRoutes>();
 
-export function Navigator(): ReactNode {
+const THEME = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: palette.page } };
+
+export function Navigator(): ReactElement {
+  const role = useRole();
+  const animation = useStillness() ? 'fade' : 'slide_from_right';
   return (
-    <NavigationContainer linking={linking}>
-      <BottomSheetModalProvider>
-        <Stack.Navigator
-          screenOptions={{ headerShown: false, animation: 'slide_from_right' }}
-          screenLayout={({ children }) => <Suspense>{children}</Suspense>}
-        >
-          <Stack.Screen name="Tabs" component={RoleTabs} />
-          <Stack.Screen name="Caregiver" component={CaregiverScreen} />
-        </Stack.Navigator>
-      </BottomSheetModalProvider>
+    <NavigationContainer
+      linking={linking}
+      theme={THEME}
+      documentTitle={{ formatter: (options) => pageTitle(options?.title) }}
+    >
+      <StatusBar style="light" />
+      <Stack.Navigator
+        screenOptions={{ headerShown: false, animation }}
+        screenLayout={({ children }) => <ScreenFrame>{children}</ScreenFrame>}
+      >
+        {/* A new key starts the other role at its own Home. */}
+        <Stack.Screen name="Tabs" navigationKey={role} component={RoleTabs} />
+        <Stack.Screen
+          name="Caregiver"
+          component={laterScreen('CaregiverScreen')}
+          options={{ title: 'Caregiver' }}
+        />
+        <Stack.Screen
+          name="AddPet"
+          component={laterScreen('AddPetScreen')}
+          options={{ title: 'Add a pet' }}
+        />
+        <Stack.Screen
+          name="EditPet"
+          component={laterScreen('EditPetScreen')}
+          options={{ title: 'Edit pet' }}
+        />
+      </Stack.Navigator>
     </NavigationContainer>
   );
 }

@@ -1,14 +1,56 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import type { ReactNode } from 'react';
+import type { ComponentType, ReactElement } from 'react';
+import type { Role } from '@nearpaw/domain';
+import { ScreenFrame } from '@/components/shell';
+import { TabBar, tabGlyph } from '@/components/ui';
+import { useRole } from '@/hooks/useRole';
 import type { TabRoutes } from '@/lib/routes';
+import { laterScreen } from './laterScreen';
 import { SearchScreen } from './tabs/SearchScreen';
+
+type TabName = keyof TabRoutes;
+
+const TABS: Record<TabName, { screen: ComponentType<never>; icon: ReturnType<typeof tabGlyph> }> = {
+  Search: { screen: SearchScreen, icon: tabGlyph('magnify') },
+  Pets: { screen: laterScreen('PetsScreen'), icon: tabGlyph('paw', 'paw-outline') },
+  Bookings: {
+    screen: laterScreen('BookingsScreen'),
+    icon: tabGlyph('calendar-check', 'calendar-check-outline'),
+  },
+  Chat: { screen: laterScreen('ChatScreen'), icon: tabGlyph('chat', 'chat-outline') },
+  Profile: { screen: laterScreen('AccountScreen'), icon: tabGlyph('account', 'account-outline') },
+  Listing: {
+    screen: laterScreen('ListingScreen'),
+    icon: tabGlyph('storefront', 'storefront-outline'),
+  },
+  Payouts: { screen: laterScreen('PayoutsScreen'), icon: tabGlyph('wallet', 'wallet-outline') },
+};
+
+const BARS: Record<Role, { home: TabName; tabs: TabName[] }> = {
+  owner: { home: 'Search', tabs: ['Pets', 'Bookings', 'Search', 'Chat', 'Profile'] },
+  caregiver: { home: 'Bookings', tabs: ['Listing', 'Payouts', 'Bookings', 'Chat', 'Profile'] },
+};
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 
-export function RoleTabs(): ReactNode {
+export function RoleTabs(): ReactElement {
+  const { home, tabs } = BARS[useRole()];
   return (
-    <Tab.Navigator screenOptions={{ headerShown: false }}>
-      <Tab.Screen name="Search" component={SearchScreen} />
+    <Tab.Navigator
+      initialRouteName={home}
+      backBehavior="initialRoute"
+      tabBar={(props) => <TabBar {...props} />}
+      screenLayout={({ children }) => <ScreenFrame>{children}</ScreenFrame>}
+      screenOptions={{ headerShown: false }}
+    >
+      {tabs.map((name) => (
+        <Tab.Screen
+          key={name}
+          name={name}
+          component={TABS[name].screen as ComponentType}
+          options={{ title: name, tabBarIcon: TABS[name].icon }}
+        />
+      ))}
     </Tab.Navigator>
   );
 }

@@ -1,2 +1,11 @@
-// Screens that the first search doesn't need. The web twin loads each when it is first shown.
+// Screens that the first search doesn't need. They share one chunk on the web, since Metro moves
+// whatever two chunks have in common into the first load.
+export { AddPetScreen } from './AddPetScreen';
 export { CaregiverScreen } from './CaregiverScreen';
+export { EditPetScreen } from './EditPetScreen';
+export { AccountScreen } from './tabs/AccountScreen';
+export { BookingsScreen } from './tabs/BookingsScreen';
+export { ChatScreen } from './tabs/ChatScreen';
+export { ListingScreen } from './tabs/ListingScreen';
+export { PayoutsScreen } from './tabs/PayoutsScreen';
+export { PetsScreen } from './tabs/PetsScreen';

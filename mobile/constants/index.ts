@@ -1,3 +1,4 @@
 export * from './metrics';
 export * from './palette';
+export * from './roles';
 export * from './symbols';

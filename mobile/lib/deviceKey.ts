@@ -3,6 +3,8 @@ import { secrets } from './secrets';
 
 const KEY_BYTES = 32;
 
+export const hasDeviceKey = (): boolean => secrets.read('deviceKey') !== null;
+
 export function keepDeviceKey(key: string): void {
   secrets.write('deviceKey', key);
 }

@@ -1,0 +1,68 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { accountInput, type Account } from '@nearpaw/domain';
+import { Banner, BrandMark, Button, Field, Txt } from '@/components/ui';
+import { space } from '@/constants';
+import { useChangeAccount } from '@/hooks/useAccount';
+import { useForm } from '@/hooks/useForm';
+import { useSignOut } from '@/hooks/useSession';
+import { Entrance } from './Entrance';
+import { RoleChoice } from './RoleChoice';
+
+/** Asks a new account for its role, name and city. */
+export function WelcomeView({ account }: { account: Account }): ReactElement {
+  const { roles, displayName, city } = account;
+  const form = useForm(accountInput, { roles, displayName, city });
+  const change = useChangeAccount();
+  const signOut = useSignOut();
+  const submit = (): void => form.submit(change.mutate);
+
+  return (
+    <Entrance title="Welcome">
+      <View style={styles.greeting}>
+        <BrandMark size={56} />
+        <Txt role="heading" variant="display" color="heading">
+          Welcome to Nearpaw
+        </Txt>
+      </View>
+      <RoleChoice
+        chosen={form.values.roles[0]}
+        error={form.errors.roles}
+        onChoose={(role) => form.set('roles', [role])}
+      />
+      <Field
+        label="Your name"
+        hint="Shown on your bookings, messages and reviews."
+        autoComplete="name"
+        autoCapitalize="words"
+        returnKeyType="done"
+        onSubmitEditing={submit}
+        {...form.field('displayName')}
+      />
+      <Field
+        label="City (optional)"
+        autoCapitalize="words"
+        textContentType="addressCity"
+        returnKeyType="done"
+        onSubmitEditing={submit}
+        {...form.field('city')}
+      />
+      <View style={styles.foot}>
+        {change.error && <Banner kind="error" message={change.error.message} />}
+        <Button label="Continue" busy={change.isPending} onPress={submit} />
+        <Button
+          compact
+          variant="quiet"
+          label="Use another account"
+          busy={signOut.isPending}
+          onPress={() => signOut.mutate()}
+        />
+      </View>
+    </Entrance>
+  );
+}
+
+const styles = StyleSheet.create({
+  greeting: { gap: space.md, marginVertical: space.sm },
+  foot: { flexGrow: 1, justifyContent: 'flex-end', gap: space.sm },
+});

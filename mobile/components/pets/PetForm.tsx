@@ -1,0 +1,110 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { z } from 'zod';
+import { petInput, type SavedPet } from '@nearpaw/domain';
+import { useDiscardGuard } from '@/components/shell';
+import {
+  Banner,
+  Button,
+  Card,
+  Field,
+  GradientHeader,
+  Screen,
+  useConfirm,
+  useToasts,
+} from '@/components/ui';
+import { space } from '@/constants';
+import { useForm } from '@/hooks/useForm';
+import { useRemovePet, useSavePet } from '@/hooks/useSavedPets';
+import { PetKindPicker } from './PetKindPicker';
+
+const typedPet = petInput.extend({
+  birthYear: z.preprocess((text: string) => text.trim() || null, petInput.shape.birthYear),
+});
+
+/** Edits this pet, or adds one. */
+export function PetForm({ pet }: { pet?: SavedPet }): ReactElement {
+  const navigation = useNavigation();
+  const confirm = useConfirm();
+  const toasts = useToasts();
+  const save = useSavePet(pet?.id);
+  const remove = useRemovePet();
+  const form = useForm(typedPet, {
+    name: pet?.name ?? '',
+    type: pet?.type ?? 'dog',
+    weightKg: String(pet?.weightKg ?? ''),
+    birthYear: String(pet?.birthYear ?? ''),
+    careNotes: pet?.careNotes ?? '',
+  });
+  const release = useDiscardGuard(form.dirty);
+  const problem = save.error ?? remove.error;
+
+  const finish = (message: string): void => {
+    toasts.success(message);
+    release();
+    navigation.goBack();
+  };
+
+  const submit = (): void =>
+    form.submit((input) => {
+      remove.reset();
+      save.mutate(input, { onSuccess: ({ name }) => finish(`Saved ${name}`) });
+    });
+
+  const askToRemove = async ({ id, name }: SavedPet): Promise<void> => {
+    const agreed = await confirm({
+      title: `Delete ${name}?`,
+      message: 'Their details and care notes will be removed for good.',
+      confirmLabel: 'Delete',
+      destructive: true,
+    });
+    if (!agreed) return;
+    save.reset();
+    remove.mutate(id, { onSuccess: () => finish(`Deleted ${name}`) });
+  };
+
+  return (
+    <Screen
+      header={
+        <GradientHeader title={pet ? `Edit ${pet.name}` : 'Add a pet'} onBack={navigation.goBack} />
+      }
+      footer={
+        <>
+          {problem && <Banner kind="error" message={problem.message} />}
+          <Button label="Save" busy={save.isPending} disabled={remove.isPending} onPress={submit} />
+        </>
+      }
+    >
+      <Card style={{ gap: space.md }}>
+        <Field label="Name" autoCapitalize="words" autoComplete="off" {...form.field('name')} />
+        <PetKindPicker value={form.values.type} onChange={(type) => form.set('type', type)} />
+        <Field
+          label="Weight"
+          hint="Search shows only caregivers who take this weight."
+          inputMode="decimal"
+          // Someone who types "10 lb" has named the unit already.
+          right={/[a-z]/i.test(form.values.weightKg) ? undefined : 'kg'}
+          {...form.field('weightKg')}
+        />
+        <Field label="Birth year (optional)" inputMode="numeric" {...form.field('birthYear')} />
+        <Field
+          label="Care notes (optional)"
+          placeholder="Food, medicine, habits"
+          hint="A caregiver sees these only while a booking is open."
+          multiline
+          {...form.field('careNotes')}
+        />
+      </Card>
+      {pet && (
+        <Button
+          variant="caution"
+          icon="trash-can-outline"
+          label="Delete pet"
+          busy={remove.isPending}
+          disabled={save.isPending}
+          onPress={() => void askToRemove(pet)}
+        />
+      )}
+    </Screen>
+  );
+}

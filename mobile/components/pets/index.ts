@@ -1,0 +1,3 @@
+export { PetForm } from './PetForm';
+export { PetList } from './PetList';
+export { SavedPetForm } from './SavedPetForm';

@@ -1,0 +1,5 @@
+export { CrashGuard } from './CrashGuard';
+export { PhoneColumn } from './PhoneColumn';
+export { ScreenFrame } from './ScreenFrame';
+export { TabHeader } from './TabHeader';
+export { useDiscardGuard } from './useDiscardGuard';

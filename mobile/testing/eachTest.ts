@@ -1,0 +1,10 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { configure } from '@testing-library/react-native';
+import { keychain } from './fakes/secureStore';
+
+configure({ asyncUtilTimeout: 30_000 });
+
+beforeEach(async () => {
+  keychain.clear();
+  await AsyncStorage.clear();
+});
