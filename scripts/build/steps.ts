@@ -9,7 +9,7 @@ export interface Step {
 export const STEPS = {
   gazetteer: {
     script: 'server/src/places/build/main.ts',
-    inputs: ['server/src/places', 'domain/src'],
+    inputs: ['server/src/places', 'domain/src/geo.ts'],
     output: 'dist/gazetteer.bin',
   },
   server: {
