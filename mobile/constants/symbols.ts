@@ -18,6 +18,6 @@ export const petIcon: Record<PetKind, IconName> = {
   cat: 'cat',
   bird: 'bird',
   small_mammal: 'rabbit',
-  reptile: 'turtle',
+  reptile: 'tortoise',
   other: 'paw',
 };

@@ -8,7 +8,7 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Platform, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { palette, radius, space } from '@/constants';
@@ -61,6 +61,7 @@ export function SheetPanel({
       >
         <BottomSheet
           ref={sheet}
+          detached
           accessible={false}
           accessibilityRole="none"
           accessibilityLabel={null}
@@ -97,7 +98,9 @@ export function SheetPanel({
 }
 
 const styles = StyleSheet.create({
-  room: { flex: 1 },
+  // A browser scrolls even a hidden overflow to show a focused control, which would shift the panel
+  // while it slides in. So the library's own clipping is off (`detached`), and this clips.
+  room: { flex: 1, overflow: (Platform.OS === 'web' ? 'clip' : 'hidden') as 'hidden' },
   panel: {
     borderTopLeftRadius: radius.xxl,
     borderTopRightRadius: radius.xxl,
