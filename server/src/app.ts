@@ -11,10 +11,18 @@ import { Refusal } from './http/refusal';
 import type { Api, Routes } from './http/routes';
 import { petRoutes } from './pets/routes';
 import { placeRoutes } from './places/routes';
+import { searchRoutes } from './search/routes';
 
 const BODY_LIMIT_BYTES = 64 * 1024;
 
-const FEATURES: Routes[] = [metaRoutes, accountRoutes, petRoutes, placeRoutes, caregiverRoutes];
+const FEATURES: Routes[] = [
+  metaRoutes,
+  accountRoutes,
+  petRoutes,
+  placeRoutes,
+  caregiverRoutes,
+  searchRoutes,
+];
 
 /** The whole HTTP server, not yet listening. `extraRoutes` carries the stand-ins' routes. */
 export async function buildApp(context: Context, extraRoutes: Routes[] = []): Promise<Api> {

@@ -2,6 +2,7 @@ import type { ServerInfo } from '@nearpaw/domain';
 import type { Clock } from './clock';
 import type { Database } from './db/database';
 import type { Gazetteer } from './places/gazetteer';
+import type { Matcher } from './search/matcher';
 import type { Settings } from './settings';
 
 /** Everything that the server is given from outside. */
@@ -10,6 +11,8 @@ export interface Context {
   database: Database;
   clock: Clock;
   gazetteer: Gazetteer;
+  /** Replaces search's own statement, so that a benchmark can run another in the same server. */
+  matcher?: Matcher;
   /** Set in the demo only. */
   demo: ServerInfo['demo'];
 }

@@ -3,3 +3,4 @@ export * from './bookings';
 export * from './caregivers';
 export * from './pets';
 export * from './photos';
+export * from './search';

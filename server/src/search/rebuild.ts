@@ -1,0 +1,111 @@
+import { offerLimits, stayOfDays } from '@nearpaw/domain';
+import type { DayRange, PetKind, ServiceKind } from '@nearpaw/domain';
+import { and, eq, gt, sql, type Column, type SQL } from 'drizzle-orm';
+import type { Db } from '../db/database';
+import { insertAll } from '../db/insertAll';
+import { caregiverProfiles, payoutAccounts, searchRows, users } from '../db/schema';
+import { packBusyTimes } from './busyTimes';
+import { packLimits } from './lanes';
+import { bandOf, reachOf, unitVector } from './sphere';
+
+const BATCH_SIZE = 2000;
+
+type SearchRow = typeof searchRows.$inferSelect;
+
+interface OfferLimits {
+  kind: ServiceKind;
+  petTypes: PetKind[] | null;
+  maxWeightKg: number | null;
+}
+
+const listingFields = {
+  id: caregiverProfiles.userId,
+  lat: caregiverProfiles.lat,
+  lng: caregiverProfiles.lng,
+  timeZone: caregiverProfiles.timeZone,
+  serviceRadiusKm: caregiverProfiles.serviceRadiusKm,
+  petTypes: caregiverProfiles.petTypes,
+  maxWeightKg: caregiverProfiles.maxWeightKg,
+  ratingAvg: caregiverProfiles.ratingAvg,
+  ratingCount: caregiverProfiles.ratingCount,
+  offers: sql<OfferLimits[] | null>`(
+    select json_agg(json_build_object(
+      'kind', o.kind, 'petTypes', o.pet_types, 'maxWeightKg', o.max_weight_kg))
+    from service_offers o where o.caregiver_id = ${caregiverProfiles.userId})`,
+  blocked: sql<DayRange[] | null>`(
+    select json_agg(json_build_object('startDate', u.start_date, 'endDate', u.end_date))
+    from unavailability u where u.caregiver_id = ${caregiverProfiles.userId})`,
+  booked: sql<[string, string][] | null>`(
+    select json_agg(json_build_array(b.start_at, b.end_at))
+    from bookings b where b.caregiver_id = ${caregiverProfiles.userId}
+      and b.status in ('accepted', 'in_progress'))`,
+};
+
+const isOneOf = (column: Column, ids: string[]): SQL =>
+  sql`${column} = any(${sql.param(ids)}::uuid[])`;
+
+/**
+ * Derived here rather than in SQL, so that limits and blocked days mean just what they mean to a
+ * booking: PostgreSQL has its own zone data, and reads a repeated midnight differently.
+ */
+async function deriveRows(tx: Db, ids: string[], now: Date): Promise<SearchRow[]> {
+  const listings = await tx
+    .select(listingFields)
+    .from(caregiverProfiles)
+    .innerJoin(payoutAccounts, eq(payoutAccounts.userId, caregiverProfiles.userId))
+    .where(
+      and(
+        isOneOf(caregiverProfiles.userId, ids),
+        caregiverProfiles.published,
+        payoutAccounts.ready,
+      ),
+    );
+  return listings.flatMap(({ offers, blocked, booked, ...profile }) => {
+    if (!offers) return [];
+    const limits = new Map(offers.map((offer) => [offer.kind, offerLimits(profile, offer)]));
+    const busy = [
+      ...(blocked ?? []).map((days) => stayOfDays(days, profile.timeZone)),
+      ...(booked ?? []).map(([start, end]) => ({ startAt: new Date(start), endAt: new Date(end) })),
+    ];
+    return {
+      id: profile.id,
+      band: bandOf(profile.lat),
+      lng: profile.lng,
+      ...unitVector(profile),
+      reach: reachOf(profile.serviceRadiusKm),
+      ...packLimits((service) => limits.get(service)),
+      ratingAvg: profile.ratingAvg,
+      ratingCount: profile.ratingCount,
+      ...packBusyTimes(busy, now),
+    };
+  });
+}
+
+/**
+ * Brings search up to date with these caregivers. The transaction must already hold the lock on
+ * their `users` rows, or a concurrent writer could leave a row that misses one of the two changes.
+ */
+export async function rebuildSearchRows(tx: Db, ids: string[], now: Date): Promise<void> {
+  const rows = await deriveRows(tx, ids, now);
+  await tx.delete(searchRows).where(isOneOf(searchRows.id, ids));
+  await insertAll(tx, searchRows, rows);
+}
+
+/** For bulk loads. It takes the locks itself, a batch at a time, so it is safe on a live server. */
+export async function rebuildAllSearchRows(db: Db, now: Date): Promise<void> {
+  let last: string | undefined;
+  do {
+    last = await db.transaction(async (tx) => {
+      const batch = await tx
+        .select({ id: users.id })
+        .from(users)
+        .where(last === undefined ? undefined : gt(users.id, last))
+        .orderBy(users.id)
+        .limit(BATCH_SIZE)
+        .for('no key update');
+      const ids = batch.map(({ id }) => id);
+      await rebuildSearchRows(tx, ids, now);
+      return ids[BATCH_SIZE - 1];
+    });
+  } while (last !== undefined);
+}
