@@ -15,6 +15,11 @@ const BEGINS_STREET = wordSet(
   'rue via viale piazza calle carrer avenida rua ulica de du des del della di da do la',
 );
 
+const COMPOUND_STREET = /(strasse|str|straat|gasse|weg|platz|allee|gatan|gade|veien)$/;
+
+/** A town and all that follows it fit in this many words. */
+const MAX_TAIL_WORDS = 12;
+
 const hasDigit = (word: string): boolean => /\d/.test(word);
 const isHouseNumber = (word: string): boolean => /^\d{1,4}[a-z]?$/.test(word);
 
@@ -44,10 +49,13 @@ function readTown(
   const key = query.key(start, nameEnd);
   if (ENDS_STREET.has(key)) return [];
   const standsAlone = query.breaksAt(nameEnd) || hasDigit(query.word(nameEnd));
+  // Postcodes are passed over, and so is the province code in `20121 Milano MI`.
+  const followsPostcode = start > 1 && /^\d{5}$/.test(query.word(start - 1));
+  const skip = (word: string): boolean => hasDigit(word) || (followsPostcode && word.length === 2);
 
   return query.named(start, nameEnd).flatMap(({ row, own }) => {
     if (!isTelling(table, key, { row, own })) return [];
-    const { end, byCountryCode } = query.qualify(row, nameEnd, hasDigit);
+    const { end, byCountryCode } = query.qualify(row, nameEnd, skip);
     if (end === nameEnd && !standsAlone) return [];
     // `…, Oregon` is the state, and not the town of Oregon in Ohio.
     const isOnlyRegion =
@@ -68,7 +76,7 @@ function isContradicted(table: PlaceTable, query: TypedQuery, { row, end }: Town
 /** The readings that reach furthest, and of those the ones that explain the most words. */
 export function readTowns(table: PlaceTable, query: TypedQuery): TownReading[] {
   const readings: TownReading[] = [];
-  for (let start = 0; start < query.length; start++) {
+  for (let start = Math.max(0, query.length - MAX_TAIL_WORDS); start < query.length; start++) {
     if (!mayStartTown(query, start)) continue;
     for (let nameEnd = start + 1; nameEnd <= query.partEnd(start); nameEnd++) {
       readings.push(...readTown(table, query, start, nameEnd));
@@ -109,7 +117,13 @@ export function readPostcode(
 /** A mistyped name has none of these signs, and should find nothing rather than one of its words. */
 export const looksLikeAddress = (query: TypedQuery): boolean =>
   query.partEnd(0) < query.length ||
-  query.words.some((word) => hasDigit(word) || ENDS_STREET.has(word) || BEGINS_STREET.has(word));
+  query.words.some(
+    (word) =>
+      hasDigit(word) ||
+      ENDS_STREET.has(word) ||
+      BEGINS_STREET.has(word) ||
+      COMPOUND_STREET.test(word),
+  );
 
 export function offerTowns(
   table: PlaceTable,

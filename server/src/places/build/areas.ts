@@ -88,8 +88,10 @@ export function describeAreas(places: SourcePlace[]): { areas: Area[]; regionKey
     if (place.postcode) return { label: `${region}, ${country}`, keys };
 
     const labelWith = (county?: string): string => {
-      const parts = new Set([place.name, city?.name, county, region].filter(Boolean));
-      return [...[...parts].slice(1), country].join(', ');
+      const parts = [place.name, city?.name, county, region].filter((part) => part !== undefined);
+      const partKeys = parts.map(nameKey);
+      const distinct = parts.filter((_, at) => partKeys.indexOf(partKeys[at] ?? '') === at);
+      return [...distinct.slice(1), country].join(', ');
     };
     const label = labelWith();
     const key = `${nameKey(place.name)} ${label}`;
