@@ -18,5 +18,6 @@ it.each([
 
 it('reads a currency code in any case, and refuses an unknown one', () => {
   expect(currencyField.parse(' eur ')).toBe('EUR');
+  expect(currencyField.parse('XCG')).toBe('XCG');
   expect(currencyField.safeParse('EURO').error?.issues[0]?.message).toContain('ISO 4217');
 });

@@ -6,6 +6,8 @@ export const MAX_PRICE_CENTS = 1_000_000_000;
 
 /** From ISO 4217, since Intl reports other figures for HUF, IDR and more. */
 const DECIMALS = new Map(currencies.map(({ code, digits }) => [code, digits]));
+// Curaçao's and Sint Maarten's guilder is newer than that table.
+DECIMALS.set('XCG', 2);
 // The Caribbean guilder is newer than that table.
 DECIMALS.set('XCG', 2);
 

@@ -8,6 +8,9 @@ import groundTile from './images/ground.png';
 import { PricePill } from './PricePill';
 import type { MapArea, MapScene } from './scene';
 
+/** MapKit reports a tap on a pin to the map too, once it has ruled out a double tap. */
+const ECHO_MS = 700;
+
 const coordinateOf = ({ lat, lng }: GeoPoint): LatLng => ({ latitude: lat, longitude: lng });
 const pointOf = ({ latitude, longitude }: LatLng): GeoPoint => ({ lat: latitude, lng: longitude });
 
@@ -21,6 +24,7 @@ export function MapSurface(scene: MapScene): ReactNode {
   const { frame, circle, centreMark, pins, interactive, tileUrl } = scene;
   const { onScale, onPinPress, onPoint } = scene;
   const map = useRef<MapView>(null);
+  const pinPressedAt = useRef(0);
   const [width, setWidth] = useState(0);
   const [region, setRegion] = useState(() => regionOf(frame));
   const { radiusKm } = frame;
@@ -44,7 +48,8 @@ export function MapSurface(scene: MapScene): ReactNode {
         initialRegion={regionOf(frame)}
         onRegionChangeComplete={setRegion}
         onPress={({ nativeEvent }) => {
-          if (nativeEvent.action !== 'marker-press') onPoint?.(pointOf(nativeEvent.coordinate));
+          if (Date.now() - pinPressedAt.current > ECHO_MS)
+            onPoint?.(pointOf(nativeEvent.coordinate));
         }}
         scrollEnabled={interactive}
         zoomEnabled={interactive}
@@ -66,6 +71,7 @@ export function MapSurface(scene: MapScene): ReactNode {
         {centreMark && (
           <Marker
             coordinate={coordinateOf(circle.centre)}
+            stopPropagation
             draggable={centreMark === 'handle'}
             onDragEnd={({ nativeEvent }) => onPoint?.(pointOf(nativeEvent.coordinate))}
           >
@@ -73,8 +79,17 @@ export function MapSurface(scene: MapScene): ReactNode {
           </Marker>
         )}
         {pins.map((pin) => (
-          <Marker key={pin.key} coordinate={coordinateOf(pin.point)} zIndex={pin.selected ? 2 : 1}>
-            <PricePill pin={pin} onPress={() => onPinPress?.(pin.selects)} />
+          <Marker
+            key={pin.key}
+            coordinate={coordinateOf(pin.point)}
+            zIndex={pin.selected ? 2 : 1}
+            stopPropagation
+            onPress={() => {
+              pinPressedAt.current = Date.now();
+              onPinPress?.(pin.selects);
+            }}
+          >
+            <PricePill pin={pin} onActivate={() => onPinPress?.(pin.selects)} />
           </Marker>
         ))}
       </MapView>

@@ -1,13 +1,26 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Tap, Txt } from '@/components/ui';
-import { palette, radius, shadow, space } from '@/constants';
+import { Txt } from '@/components/ui';
+import { palette, radius, shadow, space, TOUCH_TARGET } from '@/constants';
 import type { DrawnPin } from './scene';
 
+interface Props {
+  pin: DrawnPin;
+  /** By VoiceOver. Touches go to the marker that holds the pill. */
+  onActivate: () => void;
+}
+
 /** A price pin on iOS. `leafletLook.css` draws the same one elsewhere. */
-export function PricePill({ pin, onPress }: { pin: DrawnPin; onPress: () => void }): ReactNode {
+export function PricePill({ pin, onActivate }: Props): ReactNode {
   return (
-    <Tap label={pin.label} selected={pin.selected} onPress={onPress} style={styles.target}>
+    <View
+      accessible
+      role="button"
+      aria-label={pin.label}
+      aria-selected={pin.selected}
+      onAccessibilityTap={onActivate}
+      style={styles.target}
+    >
       <View style={[styles.pill, pin.selected && styles.selected]}>
         <Txt variant="small" bold color={pin.selected ? 'onBrand' : 'text'}>
           {pin.text}
@@ -18,12 +31,12 @@ export function PricePill({ pin, onPress }: { pin: DrawnPin; onPress: () => void
           </Txt>
         )}
       </View>
-    </Tap>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  target: { justifyContent: 'center' },
+  target: { minHeight: TOUCH_TARGET, justifyContent: 'center' },
   pill: {
     flexDirection: 'row',
     alignItems: 'center',

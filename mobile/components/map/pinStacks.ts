@@ -16,7 +16,7 @@ type PinStack = [PricePin, ...PricePin[]];
 const PIN_HEIGHT = 44;
 
 /** With its padding and badge. */
-const pinWidth = ({ text }: PricePin): number => 32 + text.length * 9;
+const pinWidth = ({ text }: PricePin): number => 44 + text.length * 9;
 
 function collide(a: PricePin, b: PricePin, kmPerPixel: number): boolean {
   const northKm = Math.abs(a.point.lat - b.point.lat) * KM_PER_DEGREE;

@@ -79,7 +79,9 @@ export function useLeaflet(host: RefObject<HTMLElement | null>, scene: MapScene)
 
   useEffect(() => {
     if (!map || !tileUrl) return;
-    const tiles = L.tileLayer(tileUrl, { ...ZOOMS, zIndex: 2 }).addTo(map);
+    // A token restricted to one site needs the origin. The path and its search stay private.
+    const options = { ...ZOOMS, zIndex: 2, referrerPolicy: 'strict-origin' } as const;
+    const tiles = L.tileLayer(tileUrl, options).addTo(map);
     return () => void tiles.remove();
   }, [map, tileUrl]);
 

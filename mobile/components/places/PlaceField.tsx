@@ -96,7 +96,6 @@ export function PlaceField({
         autoComplete="off"
         autoCorrect={false}
         enterKeyHint="search"
-        selectTextOnFocus={draft === undefined}
         submitBehavior="submit"
         right={
           <View style={styles.buttons}>
