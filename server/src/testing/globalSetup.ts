@@ -1,11 +1,11 @@
-import { existsSync } from 'node:fs';
+import { execFileSync } from 'node:child_process';
 import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import type { TestProject } from 'vitest/node';
 import { openEmbedded } from '../db/embedded';
 import { openPostgres } from '../db/postgres';
-import { GAZETTEER_FILE } from '../places/file';
+import { DIST_DIR } from '../paths';
 import { runOnce, startPostgres } from './localPostgres';
 
 declare module 'vitest' {
@@ -16,7 +16,10 @@ declare module 'vitest' {
 }
 
 export default async function prepareTemplate(project: TestProject): Promise<() => Promise<void>> {
-  if (!existsSync(GAZETTEER_FILE)) await import('../places/build/main');
+  execFileSync(process.execPath, ['--import', 'tsx', 'scripts/build/main.ts', 'gazetteer'], {
+    cwd: join(DIST_DIR, '..'),
+    stdio: 'inherit',
+  });
   if (project.name === 'postgres') {
     const { baseUrl, stop } = await startPostgres({ fsync: 'off', max_connections: '300' });
     await runOnce(`${baseUrl}postgres`, 'create database migrated');
