@@ -96,7 +96,8 @@ export function PlaceField({
         autoComplete="off"
         autoCorrect={false}
         enterKeyHint="search"
-        submitBehavior="submit"
+        // react-native-web does not know submitBehavior.
+        blurOnSubmit={false}
         right={
           <View style={styles.buttons}>
             {text !== '' && (

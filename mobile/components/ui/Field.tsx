@@ -80,7 +80,14 @@ export function Field({
   const [focused, setFocused] = useState(false);
   return (
     <FieldFrame {...{ label, hideLabel, error, hint, style }}>
-      <View style={[styles.box, focused && styles.focused, Boolean(error) && styles.wrong]}>
+      <View
+        style={[
+          styles.box,
+          hideLabel && styles.bare,
+          focused && styles.focused,
+          Boolean(error) && styles.wrong,
+        ]}
+      >
         {icon && <Icon name={icon} color={palette.brand} />}
         <TextInput
           aria-label={label}
@@ -125,6 +132,7 @@ const styles = StyleSheet.create({
     borderColor: palette.outline,
     backgroundColor: palette.field,
   },
+  bare: { backgroundColor: palette.card },
   focused: {
     borderColor: palette.brand,
     backgroundColor: palette.card,
