@@ -1,6 +1,10 @@
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
-import { Text } from 'react-native';
+import { SearchView } from '@/components/search';
+import { useSearchFilters } from '@/hooks/useSearchFilters';
+import type { TabRoutes } from '@/lib/routes';
 
-export function SearchScreen(): ReactNode {
-  return <Text role="heading">Find care</Text>;
+export function SearchScreen({ route }: BottomTabScreenProps<TabRoutes, 'Search'>): ReactNode {
+  const [filters, edit] = useSearchFilters(route.params);
+  return filters && <SearchView filters={filters} edit={edit} />;
 }

@@ -11,6 +11,8 @@ interface Props extends Omit<TapProps, 'children'> {
   /** In place of the icon, such as a pet's photo. */
   picture?: ReactNode;
   count?: number;
+  /** Fades a count that is about to be replaced. */
+  countOutdated?: boolean;
   /** What a screen reader says; by default the label and the count. */
   spoken?: string;
 }
@@ -20,6 +22,7 @@ export function Tile({
   tint = tones.brand,
   picture,
   count,
+  countOutdated,
   label,
   spoken = count === undefined ? label : `${label}, ${count}`,
   role = 'checkbox',
@@ -38,7 +41,7 @@ export function Tile({
         {label}
       </Txt>
       {count !== undefined && (
-        <View style={[styles.corner, styles.count]}>
+        <View style={[styles.corner, styles.count, countOutdated && styles.outdated]}>
           <Txt variant="tiny" color={count === 0 ? 'muted' : 'brandDark'} bold>
             {count > 999 ? '999+' : count}
           </Txt>
@@ -88,5 +91,6 @@ const styles = StyleSheet.create({
     borderColor: palette.line,
     backgroundColor: palette.card,
   },
+  outdated: { opacity: 0.3 },
   tick: { left: space.xs, top: space.xs },
 });

@@ -52,6 +52,11 @@ export function spotOf({ label, lat, lng, timeZone }: SearchSpot): SearchSpot {
   return { label, ...publicPoint({ lat, lng }), timeZone };
 }
 
+export const withPlace = (filters: SearchFilters, place: SearchSpot): SearchFilters => ({
+  ...filters,
+  place: spotOf(place),
+});
+
 export const isPerVisit = (service: ServiceKind | undefined): boolean =>
   service !== undefined && SERVICES[service].unit === 'per_visit';
 

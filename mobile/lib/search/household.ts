@@ -21,12 +21,12 @@ export const ungroupAnimals = (groups: AnimalGroup[]): Animal[] =>
 
 export function groupAnimals(animals: Animal[]): AnimalGroup[] {
   const groups = new Map<PetKind, AnimalGroup>();
-  for (const { type, weightKg = 0 } of animals.slice(0, MAX_HOUSEHOLD)) {
+  for (const { type, weightKg = 0 } of animals) {
     const group = groups.get(type);
     groups.set(type, {
       type,
       weightKg: Math.max(weightKg, group?.weightKg ?? 0) || undefined,
-      count: (group?.count ?? 0) + 1,
+      count: Math.min(MAX_HOUSEHOLD, (group?.count ?? 0) + 1),
     });
   }
   return [...groups.values()];

@@ -1,6 +1,5 @@
 import {
   DEFAULT_RADIUS_KM,
-  MAX_HOUSEHOLD,
   MAX_STAY_DAYS,
   SEARCH_SORTS,
   animalText,
@@ -69,7 +68,7 @@ export function careNeedFromParams(params: CareNeedParams = {}): CareNeed {
     .flatMap((animal) => (animal.ok ? animal.value : []));
   const dates = datesFromParams(params);
   return {
-    petIds: [...new Set(ids)].slice(0, MAX_HOUSEHOLD),
+    petIds: [...new Set(ids)],
     animals: groupAnimals(animals),
     service: read(serviceKindField, wordOf(params.service)),
     dates,

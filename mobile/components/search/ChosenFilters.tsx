@@ -1,0 +1,95 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { DEFAULT_RADIUS_KM } from '@nearpaw/domain';
+import { Chip, Tap, Txt } from '@/components/ui';
+import { petIcon, space } from '@/constants';
+import type { EditFilters } from '@/hooks/useSearchFilters';
+import { animalGroupText, chosenVisits, clearedFilters, countOf, datesText } from '@/lib/search';
+import { editAnimalGroup, withoutDates } from '@/lib/search';
+import type { HouseholdMember, SearchFilters } from '@/lib/search';
+import type { RefinePane } from './RefineSheet';
+
+interface Props {
+  filters: SearchFilters;
+  household: HouseholdMember[];
+  edit: EditFilters;
+  onOpen: (pane: RefinePane) => void;
+}
+
+/** A chip for each filter of the sheet. They wrap, so that none that is set can hide. */
+export function ChosenFilters({ filters, household, edit, onOpen }: Props): ReactNode {
+  const { dates, radiusKm, service } = filters;
+  const visits = chosenVisits(filters);
+  const described = filters.animals.filter(({ count, weightKg }) => count > 1 || weightKg);
+  const heaviestKg = Math.max(0, ...household.map(({ weightKg = 0 }) => weightKg));
+  const radiusSet = radiusKm !== DEFAULT_RADIUS_KM;
+
+  return (
+    <View role="group" aria-label="More filters" style={styles.row}>
+      <Chip
+        icon="calendar-range"
+        label={dates ? datesText(dates) : 'Dates'}
+        spoken={dates && `Dates, ${datesText(dates)}`}
+        selected={dates && true}
+        onPress={() => onOpen('dates')}
+        onRemove={dates && (() => edit(withoutDates))}
+      />
+      {visits !== undefined && (
+        <Chip
+          icon="repeat"
+          label={countOf(visits, 'visit')}
+          selected
+          onPress={() => onOpen('dates')}
+          onRemove={() => edit((now) => ({ ...now, visits: undefined }))}
+        />
+      )}
+      {described.map((group) => (
+        <Chip
+          key={group.type}
+          icon={petIcon[group.type]}
+          label={animalGroupText(group)}
+          selected
+          onPress={() => onOpen('pets')}
+          onRemove={() =>
+            edit((now) => editAnimalGroup(now, group.type, { count: 1, weightKg: undefined }))
+          }
+        />
+      ))}
+      {described.length === 0 && (
+        <Chip
+          icon="weight"
+          label={heaviestKg ? `${heaviestKg} kg` : 'Weight'}
+          spoken={heaviestKg ? `Weight, ${heaviestKg} kg` : undefined}
+          onPress={() => onOpen('pets')}
+        />
+      )}
+      <Chip
+        icon="map-marker-radius-outline"
+        label={`${radiusKm} km`}
+        spoken={`Radius, ${radiusKm} km`}
+        selected={radiusSet || undefined}
+        onPress={() => onOpen('radius')}
+        onRemove={
+          radiusSet ? () => edit((now) => ({ ...now, radiusKm: DEFAULT_RADIUS_KM })) : undefined
+        }
+      />
+      {(household.length > 0 || service || dates || radiusSet) && (
+        <Tap label="Clear filters" onPress={() => edit(clearedFilters)} style={styles.clear}>
+          <Txt variant="small" color="brand" bold>
+            Clear
+          </Txt>
+        </Tap>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: space.xs + space.xxs,
+    paddingHorizontal: space.md,
+  },
+  clear: { marginLeft: 'auto', alignItems: 'flex-end', justifyContent: 'center' },
+});

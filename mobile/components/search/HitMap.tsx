@@ -1,0 +1,78 @@
+import { useEffect, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { moneyText, type SearchHit } from '@nearpaw/domain';
+import { ResultsMap } from '@/components/map';
+import { Txt } from '@/components/ui';
+import { palette, radius, space } from '@/constants';
+import type { CaregiverSearch } from '@/hooks/useCaregiverSearch';
+import { hitSpeech, type SearchSpot } from '@/lib/search';
+import { HitCard } from './HitCard';
+
+const MOST_PINS = 100;
+
+interface Props {
+  place: SearchSpot;
+  radiusKm: number;
+  search: CaregiverSearch;
+  hits: SearchHit[];
+  serviceChosen: boolean;
+  height: number;
+  onOpen: (id: string) => void;
+}
+
+export function HitMap(props: Props): ReactNode {
+  const { place, radiusKm, search, serviceChosen, height, onOpen } = props;
+  const [selectedId, setSelectedId] = useState<string | null>(null);
+  const hits = props.hits.slice(0, MOST_PINS);
+  const selected = hits.find(({ id }) => id === selectedId);
+  const total = search.findings?.total ?? 0;
+
+  // A map has no end to scroll to.
+  useEffect(() => {
+    if (hits.length < MOST_PINS && !search.error) search.loadMore();
+  }, [hits.length, search]);
+
+  return (
+    <View style={{ height }}>
+      <ResultsMap
+        centre={place}
+        radiusKm={radiusKm}
+        pins={hits.map((hit) => ({
+          id: hit.id,
+          point: hit.point,
+          text: moneyText(hit.priceFrom.priceCents, hit.priceFrom.currency),
+          label: hitSpeech(hit, serviceChosen),
+        }))}
+        selectedId={selected?.id}
+        onSelect={setSelectedId}
+        style={styles.map}
+      />
+      {total > MOST_PINS && (
+        <Txt variant="tiny" color="muted" style={styles.partial}>
+          {`The first ${MOST_PINS} of ${total}`}
+        </Txt>
+      )}
+      {selected && (
+        <View style={styles.card}>
+          <HitCard hit={selected} serviceChosen={serviceChosen} onOpen={onOpen} />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  map: { marginHorizontal: space.md },
+  partial: {
+    position: 'absolute',
+    top: space.sm,
+    alignSelf: 'center',
+    paddingHorizontal: space.sm,
+    paddingVertical: space.xxs,
+    borderRadius: radius.sm,
+    overflow: 'hidden',
+    backgroundColor: palette.card,
+  },
+  // Clear of the tile provider's credits.
+  card: { position: 'absolute', left: space.sm, right: space.sm, bottom: space.xl },
+});

@@ -1,0 +1,33 @@
+import type { ReactNode } from 'react';
+import { Platform } from 'react-native';
+import { PlaceField } from '@/components/places';
+import { GradientHeader, RoundButton } from '@/components/ui';
+import { useAccount } from '@/hooks/useAccount';
+import { householdText, type HouseholdMember, type SearchSpot } from '@/lib/search';
+
+interface Props {
+  place: SearchSpot | undefined;
+  household: HouseholdMember[];
+  onPlace: (place: SearchSpot) => void;
+  refreshing: boolean;
+  onRefresh: () => void;
+}
+
+export function SearchHeader({ place, household, onPlace, refreshing, onRefresh }: Props): ReactNode {
+  const { data: account } = useAccount();
+  return (
+    <GradientHeader
+      title={`Find care for ${householdText(household)}`}
+      avatar={account && { name: account.displayName, uri: account.avatarUrl }}
+      right={
+        // A browser has no pull to refresh.
+        Platform.OS === 'web' &&
+        place && (
+          <RoundButton icon="refresh" label="Refresh" disabled={refreshing} onPress={onRefresh} />
+        )
+      }
+    >
+      <PlaceField value={place} onChange={onPlace} />
+    </GradientHeader>
+  );
+}

@@ -1,0 +1,69 @@
+import { useRef, type ReactNode } from 'react';
+import { Platform, ScrollView, StyleSheet, View } from 'react-native';
+import { Icon, Txt } from '@/components/ui';
+import { palette, space, type IconName } from '@/constants';
+import { caregiversText } from '@/lib/search';
+
+interface Props {
+  title: string;
+  /** For a screen reader. */
+  label: string;
+  /** The index of the first chosen tile, which a restored search scrolls into view. */
+  firstChosen: number;
+  note?: { icon: IconName; text: string };
+  children: ReactNode;
+}
+
+const TILE_PITCH = 76;
+const TILES_IN_VIEW = 3;
+
+/** An outdated count is not read out. */
+export const tileSpeech = (label: string, count: number | undefined, outdated: boolean): string =>
+  count === undefined || outdated ? label : `${label}, ${caregiversText(count).toLowerCase()}`;
+
+export function TileRow({ title, label, firstChosen, note, children }: Props): ReactNode {
+  const row = useRef<ScrollView>(null);
+  const revealChosen = (): void => {
+    if (firstChosen < TILES_IN_VIEW) return;
+    row.current?.scrollTo({ x: (firstChosen - 1) * TILE_PITCH, animated: false });
+  };
+  return (
+    <View role="group" aria-label={label}>
+      <ScrollView
+        ref={row}
+        horizontal
+        // A mouse can't swipe.
+        showsHorizontalScrollIndicator={Platform.OS === 'web'}
+        keyboardShouldPersistTaps="handled"
+        onContentSizeChange={revealChosen}
+        contentContainerStyle={styles.tiles}
+      >
+        <Txt aria-hidden variant="small" color="muted" bold style={styles.title}>
+          {title}
+        </Txt>
+        {children}
+      </ScrollView>
+      {note && (
+        <View style={styles.note}>
+          <Icon name={note.icon} size={16} color={palette.brand} />
+          <Txt variant="small" color="muted" style={styles.noteText}>
+            {note.text}
+          </Txt>
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tiles: { gap: space.sm, paddingHorizontal: space.md, paddingVertical: space.xs },
+  title: { minWidth: 36, alignSelf: 'center' },
+  note: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs + space.xxs,
+    paddingHorizontal: space.md,
+    paddingVertical: space.xxs,
+  },
+  noteText: { flex: 1 },
+});

@@ -1,0 +1,79 @@
+import { PET_WORDS, SERVICES, UNIT_NOUN, moneyText } from '@nearpaw/domain';
+import type { DayRange, PetKind, SearchHit, ServiceKind, Suggestion } from '@nearpaw/domain';
+import type { AnimalGroup } from './filters';
+import type { HouseholdMember } from './household';
+
+export const countOf = (count: number, noun: string): string =>
+  `${count} ${noun}${count === 1 ? '' : 's'}`;
+
+export const caregiversText = (count: number): string =>
+  count === 0 ? 'No caregivers' : countOf(count, 'caregiver');
+
+const listText = (words: string[]): string =>
+  words.length > 1 ? `${words.slice(0, -1).join(', ')} and ${words.at(-1)}` : words.join('');
+
+const animalNoun = (type: PetKind): string =>
+  type === 'other' ? 'other pet' : PET_WORDS[type].label.toLowerCase();
+
+/** `Biscuit`, `Biscuit and Miso`, `your dog`, `3 pets`. */
+export function householdText(household: HouseholdMember[]): string {
+  const names = household.flatMap(({ pet }) => pet?.name ?? []);
+  const [first] = household;
+  if (!first) return 'your pets';
+  if (names.length === household.length && names.length <= 2) return listText(names);
+  if (household.length > 1) return countOf(household.length, 'pet');
+  return first.type === 'other' ? 'your pet' : `your ${animalNoun(first.type)}`;
+}
+
+/** `1 dog`, `2 dogs, up to 12 kg`. */
+export function animalGroupText({ type, count, weightKg }: AnimalGroup): string {
+  const animals = countOf(count, animalNoun(type));
+  if (weightKg === undefined) return animals;
+  return `${animals}, ${count > 1 ? 'up to ' : ''}${weightKg} kg`;
+}
+
+const dayText = (day: string): string =>
+  new Date(day).toLocaleDateString('en-GB', { day: 'numeric', month: 'short', timeZone: 'UTC' });
+
+/** `10 Jun`, `10–13 Jun`, `29 Jun – 2 Jul`. */
+export function datesText({ startDate, endDate }: DayRange): string {
+  if (startDate === endDate) return dayText(startDate);
+  return startDate.slice(0, 7) === endDate.slice(0, 7)
+    ? `${Number(startDate.slice(8))}–${dayText(endDate)}`
+    : `${dayText(startDate)} – ${dayText(endDate)}`;
+}
+
+/** Spoken from the owner's side, since only owners search. */
+export function serviceLine(service: ServiceKind): string {
+  const { means, unit } = SERVICES[service];
+  return `${means.replace('the owner’s', 'your')} · per pet, per ${UNIT_NOUN[unit]}`;
+}
+
+/** The server knows a pet only by its type; here it has a name. */
+export function suggestionText(suggestion: Suggestion, household: HouseholdMember[]): string {
+  const { change, total, label } = suggestion;
+  const pet = change.filter === 'pet' ? household[change.petIndex]?.pet : undefined;
+  return pet ? `${total} without ${pet.name}` : label;
+}
+
+/** Both ends are rounded to about 500 m, so anything finer would be made up. */
+export function distanceText(km: number): string {
+  return km < 0.5 ? '< 0.5 km' : `${km < 9.95 ? km.toFixed(1) : Math.round(km)} km`;
+}
+
+/** A whole result as one sentence, for a screen reader. */
+export function hitSpeech(hit: SearchHit, serviceChosen: boolean): string {
+  const { priceFrom, quote, ratingCount } = hit;
+  const price = `${moneyText(priceFrom.priceCents, priceFrom.currency)} per ${UNIT_NOUN[priceFrom.unit]}`;
+  return [
+    hit.displayName,
+    ratingCount ? `rated ${hit.ratingAvg.toFixed(1)} in ${countOf(ratingCount, 'review')}` : 'new',
+    `${hit.areaLabel}, ${distanceText(hit.distanceKm).replace('<', 'under')} away`,
+    `takes ${listText(hit.petTypes.map((type) => `${animalNoun(type)}s`))}`,
+    serviceChosen ? price : `from ${price} for ${SERVICES[priceFrom.kind].label.toLowerCase()}`,
+    quote && `${moneyText(quote.totalCents, quote.currency)} in total with the fee`,
+    hit.sample && 'sample caregiver',
+  ]
+    .filter(Boolean)
+    .join(', ');
+}
