@@ -15,17 +15,27 @@ interface Props {
 /** What the chosen days come to for the chosen service. */
 function StayLength({ place, filters, edit, now }: Props & { now: Date }): ReactNode {
   const { dates, service, visits } = filters;
-  if (!dates) return <Txt color="muted" center>Tap the first day, then the last.</Txt>;
+  if (!dates)
+    return (
+      <Txt color="muted" center>
+        Tap the first day, then the last.
+      </Txt>
+    );
   if (!service) {
     return <Txt color="muted" center>{`${datesText(dates)}. Choose a service to see totals.`}</Txt>;
   }
   const { unit, label } = SERVICES[service];
   const stay = stayForDates(dates, unit, place.timeZone, now);
-  if (!stay) return <Banner kind="warning" message={`${label} can’t start this soon. Choose a later day.`} />;
+  if (!stay)
+    return (
+      <Banner kind="warning" message={`${label} can’t start this soon. Choose a later day.`} />
+    );
   const usual = countUnits(unit, stay, place.timeZone);
   if (!usual.ok) return <Banner kind="warning" message={usual.message} />;
   if (!isPerVisit(service)) {
-    return <Txt bold center>{`${datesText(dates)} · ${countOf(usual.value, UNIT_NOUN[unit])}`}</Txt>;
+    return (
+      <Txt bold center>{`${datesText(dates)} · ${countOf(usual.value, UNIT_NOUN[unit])}`}</Txt>
+    );
   }
   return (
     <Stepper

@@ -8,7 +8,10 @@ import { distanceText, hitSpeech } from '@/lib/search';
 
 export const HIT_PHOTO_SIZE = 92;
 
-function Rating({ ratingAvg, ratingCount }: Pick<SearchHit, 'ratingAvg' | 'ratingCount'>): ReactNode {
+function Rating({
+  ratingAvg,
+  ratingCount,
+}: Pick<SearchHit, 'ratingAvg' | 'ratingCount'>): ReactNode {
   if (ratingCount === 0) {
     return (
       <Txt variant="tiny" color="brandDark" bold style={styles.badge}>
@@ -90,7 +93,11 @@ export const HitCard = memo(function HitCard({ hit, serviceChosen, onOpen }: Pro
   );
 });
 
-const tag = { paddingHorizontal: space.xs + space.xxs, borderRadius: radius.sm, overflow: 'hidden' } as const;
+const tag = {
+  paddingHorizontal: space.xs + space.xxs,
+  borderRadius: radius.sm,
+  overflow: 'hidden',
+} as const;
 
 const styles = StyleSheet.create({
   card: {
@@ -105,7 +112,13 @@ const styles = StyleSheet.create({
     ...shadow.card,
   },
   photo: { flexGrow: 1, width: HIT_PHOTO_SIZE, minHeight: HIT_PHOTO_SIZE, borderRadius: radius.md },
-  sample: { ...tag, position: 'absolute', left: space.xs, bottom: space.xs, backgroundColor: palette.card },
+  sample: {
+    ...tag,
+    position: 'absolute',
+    left: space.xs,
+    bottom: space.xs,
+    backgroundColor: palette.card,
+  },
   words: { flex: 1, justifyContent: 'space-between', gap: space.xxs },
   line: {
     flexDirection: 'row',

@@ -6,7 +6,7 @@ import { petIcon, serviceLook, space, type IconName, type Tint } from '@/constan
 import type { Findings } from '@/hooks/useCaregiverSearch';
 import type { EditFilters } from '@/hooks/useSearchFilters';
 import { suggestionText, withFix, type HouseholdMember } from '@/lib/search';
-import { DemoCities } from './PlaceChoices';
+import { DemoCities } from './CityChoices';
 import { ResultBones } from './SearchStates';
 
 function lookOf(fix: SearchFix, household: HouseholdMember[]): { icon: IconName; tint?: Tint } {

@@ -13,12 +13,23 @@ interface TileProps {
   edit: EditFilters;
 }
 
-const SavedPetTile = memo(function SavedPetTile({ pet, chosen, edit }: TileProps & { pet: SavedPet }) {
+const SavedPetTile = memo(function SavedPetTile({
+  pet,
+  chosen,
+  edit,
+}: TileProps & { pet: SavedPet }) {
   const icon = petIcon[pet.type];
   return (
     <Tile
       icon={icon}
-      picture={<Avatar name={pet.name} uri={pet.photoUrl && serverUrl(pet.photoUrl)} icon={icon} size={32} />}
+      picture={
+        <Avatar
+          name={pet.name}
+          uri={pet.photoUrl && serverUrl(pet.photoUrl)}
+          icon={icon}
+          size={32}
+        />
+      }
       label={pet.name}
       spoken={`${pet.name}, ${PET_WORDS[pet.type].label.toLowerCase()}, ${pet.weightKg} kg`}
       selected={chosen}
@@ -27,7 +38,9 @@ const SavedPetTile = memo(function SavedPetTile({ pet, chosen, edit }: TileProps
   );
 });
 
-function TypeTile(props: TileProps & { type: PetKind; count?: number; outdated: boolean }): ReactNode {
+function TypeTile(
+  props: TileProps & { type: PetKind; count?: number; outdated: boolean },
+): ReactNode {
   const { type, count, outdated, chosen, edit } = props;
   const { label, covers } = PET_WORDS[type];
   return (

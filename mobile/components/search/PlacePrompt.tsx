@@ -1,20 +1,29 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, RefObject } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Banner, Button, Card, IconBadge, Txt } from '@/components/ui';
+import type { PlaceFieldHandle } from '@/components/places';
+import { Button, Card, IconBadge, Txt } from '@/components/ui';
 import { space } from '@/constants';
 import { useDevicePlace } from '@/hooks/useDevicePlace';
 import type { EditFilters } from '@/hooks/useSearchFilters';
-import { withPlace } from '@/lib/search';
-import { DemoCities, HomeCityMatches } from './PlaceChoices';
+import { DemoCities, HomeCityMatches } from './CityChoices';
+
+interface Props {
+  field: RefObject<PlaceFieldHandle | null>;
+  edit: EditFilters;
+}
 
 /** Search waits here until it has a place. */
-export function PlacePrompt({ edit }: { edit: EditFilters }): ReactNode {
-  const { denied, locating, problem, locate } = useDevicePlace();
+export function PlacePrompt({ field, edit }: Props): ReactNode {
+  const { denied } = useDevicePlace();
   return (
     <View style={styles.prompt}>
       <Card style={styles.card}>
         <View style={styles.row}>
-          <IconBadge icon={denied ? 'map-marker-off-outline' : 'map-marker-radius'} size={56} round />
+          <IconBadge
+            icon={denied ? 'map-marker-off-outline' : 'map-marker-radius'}
+            size={56}
+            round
+          />
           <View aria-live="polite" style={styles.words}>
             <Txt role="heading" variant="heading">
               {denied ? 'Enter an address to search' : 'Where do you need care?'}
@@ -26,16 +35,21 @@ export function PlacePrompt({ edit }: { edit: EditFilters }): ReactNode {
             </Txt>
           </View>
         </View>
-        {!denied && (
+        {denied ? (
+          <Button
+            compact
+            icon="pencil"
+            label="Type an address"
+            onPress={() => field.current?.focus()}
+          />
+        ) : (
           <Button
             compact
             icon="crosshairs-gps"
             label="Search near me"
-            busy={locating}
-            onPress={() => locate((place) => edit((now) => withPlace(now, place)))}
+            onPress={() => field.current?.locate()}
           />
         )}
-        {!denied && problem && <Banner kind="warning" message={problem} />}
       </Card>
       <HomeCityMatches edit={edit} />
       <DemoCities edit={edit} />

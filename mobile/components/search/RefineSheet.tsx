@@ -8,7 +8,11 @@ import { PetsPane, type TypedWeights } from './PetsPane';
 import { RadiusPane } from './RadiusPane';
 
 const PANES = {
-  dates: { icon: 'calendar-range', title: 'Dates', subtitle: 'See who is free, and the whole price' },
+  dates: {
+    icon: 'calendar-range',
+    title: 'Dates',
+    subtitle: 'See who is free, and the whole price',
+  },
   pets: { icon: 'weight', title: 'Pets and weight', subtitle: 'See only who takes them all' },
   radius: { icon: 'map-marker-radius-outline', title: 'Radius', subtitle: 'How far to look' },
 } as const;

@@ -58,7 +58,9 @@ export function Results({ filters, search, empty, children }: Props): ReactNode 
         testID="results"
         data={onMap ? NO_HITS : hits}
         keyExtractor={idOf}
-        renderItem={({ item }) => <HitCard hit={item} serviceChosen={serviceChosen} onOpen={open} />}
+        renderItem={({ item }) => (
+          <HitCard hit={item} serviceChosen={serviceChosen} onOpen={open} />
+        )}
         ListHeaderComponent={
           <View
             style={styles.filters}

@@ -1,6 +1,6 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { Platform } from 'react-native';
-import { PlaceField } from '@/components/places';
+import { PlaceField, type PlaceFieldHandle } from '@/components/places';
 import { GradientHeader, RoundButton } from '@/components/ui';
 import { useAccount } from '@/hooks/useAccount';
 import { householdText, type HouseholdMember, type SearchSpot } from '@/lib/search';
@@ -9,11 +9,19 @@ interface Props {
   place: SearchSpot | undefined;
   household: HouseholdMember[];
   onPlace: (place: SearchSpot) => void;
+  field: Ref<PlaceFieldHandle>;
   refreshing: boolean;
   onRefresh: () => void;
 }
 
-export function SearchHeader({ place, household, onPlace, refreshing, onRefresh }: Props): ReactNode {
+export function SearchHeader({
+  place,
+  household,
+  onPlace,
+  field,
+  refreshing,
+  onRefresh,
+}: Props): ReactNode {
   const { data: account } = useAccount();
   return (
     <GradientHeader
@@ -27,7 +35,7 @@ export function SearchHeader({ place, household, onPlace, refreshing, onRefresh 
         )
       }
     >
-      <PlaceField value={place} onChange={onPlace} />
+      <PlaceField ref={field} label="Location" hideLabel value={place?.label} onChange={onPlace} />
     </GradientHeader>
   );
 }

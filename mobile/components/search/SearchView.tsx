@@ -1,4 +1,5 @@
-import { useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
+import type { PlaceFieldHandle } from '@/components/places';
 import { Screen } from '@/components/ui';
 import { useCaregiverSearch } from '@/hooks/useCaregiverSearch';
 import { useSavedPets } from '@/hooks/useSavedPets';
@@ -23,6 +24,7 @@ interface Props {
 export function SearchView({ filters, edit }: Props): ReactNode {
   const { data: pets, error: petsError, refetch: refetchPets } = useSavedPets();
   const [sheet, setSheet] = useState({ open: false, pane: 'dates' as RefinePane });
+  const field = useRef<PlaceFieldHandle>(null);
   const { place, petIds, animals, service } = filters;
 
   const household = householdOf({ petIds, animals }, pets ?? []);
@@ -40,7 +42,7 @@ export function SearchView({ filters, edit }: Props): ReactNode {
   };
 
   function inPlaceOfResults(): ReactNode {
-    if (!place) return <PlacePrompt edit={edit} />;
+    if (!place) return <PlacePrompt field={field} edit={edit} />;
     if (findings) return <NoMatches {...{ findings, outdated, household, edit }} />;
     return error ? <LoadFailed error={error} onRetry={refresh} /> : <ResultBones />;
   }
@@ -53,6 +55,7 @@ export function SearchView({ filters, edit }: Props): ReactNode {
           place={place}
           household={household}
           onPlace={(spot) => edit((now) => withPlace(now, spot))}
+          field={field}
           refreshing={search.refreshing}
           onRefresh={refresh}
         />

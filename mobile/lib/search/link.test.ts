@@ -92,7 +92,12 @@ test('nearby exact positions give the same link', () => {
 });
 
 test('dates lapse when their first day is over in the searched place', () => {
-  const filters = filtersFromParams({ ...BERLIN, from: '2027-06-10', to: '2027-06-12', visits: '6' });
+  const filters = filtersFromParams({
+    ...BERLIN,
+    from: '2027-06-10',
+    to: '2027-06-12',
+    visits: '6',
+  });
   expect(withoutPastDates(filters, new Date('2027-06-10T21:59Z'))).toBe(filters);
   expect(withoutPastDates(filters, new Date('2027-06-10T22:00Z'))).toEqual(
     filtersFromParams(BERLIN),

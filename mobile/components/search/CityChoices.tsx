@@ -15,7 +15,9 @@ interface Props {
   edit: EditFilters;
 }
 
-function PlaceChoices(props: Props & { title: string; places: Place[]; shown: 'name' | 'label' }): ReactNode {
+function CityChoices(
+  props: Props & { title: string; places: Place[]; shown: 'name' | 'label' },
+): ReactNode {
   const { title, places, shown, edit } = props;
   if (places.length === 0) return null;
   return (
@@ -39,12 +41,12 @@ function PlaceChoices(props: Props & { title: string; places: Place[]; shown: 'n
 export function HomeCityMatches({ edit }: Props): ReactNode {
   const lookup = usePlaceLookup(useAccount().data?.city ?? '');
   const places = lookup.status === 'found' ? lookup.places.slice(0, MOST_CITY_MATCHES) : [];
-  return <PlaceChoices title="Your city" places={places} shown="label" edit={edit} />;
+  return <CityChoices title="Your city" places={places} shown="label" edit={edit} />;
 }
 
 export function DemoCities({ edit }: Props): ReactNode {
   const cities = useServerInfo().data?.demo?.cities ?? [];
-  return <PlaceChoices title="Cities with samples" places={cities} shown="name" edit={edit} />;
+  return <CityChoices title="Cities with samples" places={cities} shown="name" edit={edit} />;
 }
 
 const styles = StyleSheet.create({
