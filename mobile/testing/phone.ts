@@ -5,6 +5,8 @@ import { WebSocket } from 'ws';
 Object.assign(globalThis, { WebSocket });
 
 jest.mock('expo-secure-store', () => require('./fakes/secureStore'));
+jest.mock('expo-location', () => require('./fakes/location'));
+jest.mock('react-native-maps', () => require('./fakes/maps'));
 jest.mock('expo-crypto', () => {
   const { randomFillSync, randomUUID } = require('node:crypto');
   return { getRandomValues: randomFillSync, randomUUID };

@@ -1,0 +1,51 @@
+import { randomUUID } from 'node:crypto';
+import type { AccountInput } from '@nearpaw/domain';
+
+const realFetch = globalThis.fetch;
+
+/** Calls the demo server behind the app's back, to arrange or to check. Throws on a refusal. */
+export async function callServer(method: string, path: string, body?: object, token?: string) {
+  const reply = await realFetch(process.env.NEARPAW_API_URL + path, {
+    method,
+    headers: {
+      ...(token && { authorization: `Bearer ${token}` }),
+      ...(body && { 'content-type': 'application/json' }),
+    },
+    body: JSON.stringify(body),
+  });
+  const text = await reply.text();
+  if (!reply.ok) throw new Error(`${method} ${path}: ${reply.status} ${text}`);
+  return text ? JSON.parse(text) : undefined;
+}
+
+/** A fresh account, set up as an owner unless told otherwise. */
+export async function newPerson(
+  account: AccountInput = {},
+  credentials: object = { subject: randomUUID() },
+) {
+  const { token, user } = await callServer('POST', '/auth/session', credentials);
+  const call = (method: string, path: string, body?: object) =>
+    callServer(method, path, body, token);
+  await call('PATCH', '/me', { displayName: 'Sample owner', roles: ['owner'], ...account });
+  return { id: user.id as string, token: token as string, call };
+}
+export type Person = Awaited<ReturnType<typeof newPerson>>;
+
+let intercepted: jest.SpyInstance | undefined;
+afterEach(() => intercepted?.mockRestore());
+
+/** Answers the app's next request that starts like `'POST /pets'` in the server's place. */
+export function interceptOnce(request: string, answer: (init: RequestInit) => Promise<Response>) {
+  const spy = jest.spyOn(globalThis, 'fetch').mockImplementation((url, init = {}) => {
+    const line = `${init.method} ${String(url).replace(process.env.NEARPAW_API_URL!, '')}`;
+    if (!line.startsWith(request)) return realFetch(url, init);
+    spy.mockRestore();
+    return answer(init);
+  });
+  intercepted = spy;
+}
+
+export const noConnection = () => Promise.reject(new TypeError('Network request failed'));
+
+export const noAnswer = ({ signal }: RequestInit) =>
+  new Promise<never>((_, fail) => signal!.addEventListener('abort', () => fail(signal!.reason)));
