@@ -35,7 +35,7 @@ async function listen(api: Api, { HOST, PORT }: Settings): Promise<string> {
 export async function serve(setup: Setup, stopped: Promise<void>): Promise<void> {
   const { context, extraRoutes, notice } = setup;
   try {
-    const api = await buildApp(context, [webAppRoutes(), ...extraRoutes]);
+    const api = await buildApp(context, [webAppRoutes, ...extraRoutes]);
     try {
       const address = await listen(api, context.settings);
       console.log(`${notice}\nNearpaw is ready at ${address}`);
