@@ -68,10 +68,11 @@ export default defineConfig(
       'import/no-named-as-default-member': 'off',
     },
   },
+  { files: ['mobile/scripts/**'], languageOptions: { globals: { Buffer: 'readonly' } } },
   { files: ['server/src/{stand-in,startup}/**'], rules: forbid(LAYERING) },
   {
     files: ['mobile/**/*.{ts,tsx}'],
-    ignores: ['mobile/constants/**', ...TESTS],
+    ignores: ['mobile/constants/**', 'mobile/app.config.ts', ...TESTS],
     rules: { 'no-restricted-syntax': ['error', ...COLOUR_LITERALS] },
   },
   { files: [...TESTS, '**/*.config.{js,ts}'], rules: { 'import/no-restricted-paths': 'off' } },
