@@ -9,10 +9,10 @@ export const countOf = (count: number, noun: string): string =>
 export const caregiversText = (count: number): string =>
   count === 0 ? 'No caregivers' : countOf(count, 'caregiver');
 
-const listText = (words: string[]): string =>
-  words.length > 1 ? `${words.slice(0, -1).join(', ')} and ${words.at(-1)}` : words.join('');
+export const listText = (words: string[], joiner = 'and'): string =>
+  words.length > 1 ? `${words.slice(0, -1).join(', ')} ${joiner} ${words.at(-1)}` : words.join('');
 
-const animalNoun = (type: PetKind): string =>
+export const animalNoun = (type: PetKind): string =>
   type === 'other' ? 'other pet' : PET_WORDS[type].label.toLowerCase();
 
 /** `Biscuit`, `Biscuit and Miso`, `your dog`, `3 pets`. */
@@ -44,10 +44,11 @@ export function datesText({ startDate, endDate }: DayRange): string {
 }
 
 /** Spoken from the owner's side, since only owners search. */
-export function serviceLine(service: ServiceKind): string {
-  const { means, unit } = SERVICES[service];
-  return `${means.replace('the owner’s', 'your')} · per pet, per ${UNIT_NOUN[unit]}`;
-}
+export const serviceMeaning = (service: ServiceKind): string =>
+  SERVICES[service].means.replace('the owner’s', 'your');
+
+export const serviceLine = (service: ServiceKind): string =>
+  `${serviceMeaning(service)} · per pet, per ${UNIT_NOUN[SERVICES[service].unit]}`;
 
 /** The server knows a pet only by its type; here it has a name. */
 export function suggestionText(suggestion: Suggestion, household: HouseholdMember[]): string {

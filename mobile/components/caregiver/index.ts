@@ -1,0 +1,1 @@
+export { CaregiverView } from './CaregiverView';

@@ -1,0 +1,26 @@
+import {
+  useInfiniteQuery,
+  useQuery,
+  type UseInfiniteQueryResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import type { PublicCaregiver, Review } from '@nearpaw/domain';
+import { readCaregiver, readReviews } from '@/services/caregivers';
+
+/** Asked for again on each opening, so that its prices are never older than the search's. */
+export function useCaregiver(id: string): UseQueryResult<PublicCaregiver> {
+  return useQuery({
+    queryKey: ['caregiver', id],
+    queryFn: ({ signal }) => readCaregiver(id, signal),
+  });
+}
+
+export function useCaregiverReviews(id: string): UseInfiniteQueryResult<Review[]> {
+  return useInfiniteQuery({
+    queryKey: ['caregiver', id, 'reviews'],
+    queryFn: ({ pageParam, signal }) => readReviews(id, pageParam, signal),
+    initialPageParam: null as string | null,
+    getNextPageParam: (page) => page.nextCursor,
+    select: ({ pages }) => pages.flatMap(({ items }) => items),
+  });
+}
