@@ -15,6 +15,8 @@ const UNTRANSPILED = [
 const project = (platform) => ({
   preset: `jest-expo/${platform}`,
   resolver: 'react-native-worklets/jest/resolver.js',
+  // The sources, as Metro takes them: worklets in the CommonJS build capture all of react-native.
+  moduleNameMapper: { '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src' },
   setupFiles: ['<rootDir>/testing/phone.ts'],
   setupFilesAfterEnv: ['<rootDir>/testing/eachTest.ts'],
   transformIgnorePatterns: [
