@@ -86,6 +86,8 @@ export function MapSurface(scene: MapScene): ReactNode {
             stopPropagation
             onPress={() => {
               pinPressedAt.current = Date.now();
+              // Clear of the card that opens at the map's foot.
+              map.current?.animateCamera({ center: coordinateOf(pin.point) });
               onPinPress?.(pin.selects);
             }}
           >

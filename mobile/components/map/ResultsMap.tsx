@@ -24,7 +24,7 @@ export function ResultsMap(props: ResultsMapProps): ReactNode {
     <MapFrame
       label={`Map of caregivers within ${radiusKm} km`}
       style={[{ flex: 1 }, style]}
-      frame={{ centre, radiusKm: pins.length > 0 ? Math.ceil(farthestKm * 1.1) : radiusKm }}
+      frame={{ centre, radiusKm: pins.length > 0 ? Math.ceil(farthestKm) : radiusKm }}
       circle={{ centre, radiusKm }}
       centreMark="dot"
       pinsAt={(scale) => stackPins(pins, scale).map((stack) => drawStack(stack, selectedId))}

@@ -5,7 +5,7 @@
   inset: 0;
   z-index: 0;
   background: var(--ground);
-  font-family: system-ui, sans-serif;
+  font-family: -apple-system, BlinkMacSystemFont, 'Segoe UI', Roboto, Helvetica, Arial, sans-serif;
   --lift: 0 2px 6px color-mix(in srgb, var(--text) 22%, transparent);
 }
 
@@ -59,6 +59,7 @@
   border: 0;
   border-radius: 22px;
   background: none;
+  font: inherit;
   cursor: pointer;
 }
 
@@ -76,9 +77,9 @@
   background: var(--card);
   color: var(--text);
   box-shadow: var(--lift);
-  font:
-    700 0.8125rem/1.4 system-ui,
-    sans-serif;
+  font-size: 0.8125rem;
+  font-weight: 700;
+  line-height: 1.4;
   white-space: nowrap;
 }
 
@@ -109,9 +110,9 @@
   height: 44px;
   border-color: var(--ground);
   color: var(--dark);
-  font:
-    400 22px/42px system-ui,
-    sans-serif;
+  font-family: inherit;
+  font-weight: 400;
+  line-height: 44px;
 }
 
 .map-host .leaflet-container .leaflet-control-zoom .leaflet-disabled {

@@ -16,7 +16,7 @@ type PinStack = [PricePin, ...PricePin[]];
 const PIN_HEIGHT = 44;
 
 /** With its padding and badge. */
-const pinWidth = ({ text }: PricePin): number => 44 + text.length * 9;
+const pinWidth = ({ text }: PricePin): number => 48 + text.length * 9;
 
 function collide(a: PricePin, b: PricePin, kmPerPixel: number): boolean {
   const northKm = Math.abs(a.point.lat - b.point.lat) * KM_PER_DEGREE;
@@ -52,5 +52,9 @@ export function drawStack(stack: PinStack, selectedId?: string | null): DrawnPin
         badge: `${index + 1}/${stack.length}`,
         label: `${label}. ${index + 1} of ${stack.length} here. Press for the next.`,
       }
-    : { ...pin, badge: `${stack.length}`, label: `${label}, and ${stack.length - 1} more here` };
+    : {
+        ...pin,
+        badge: `+${stack.length - 1}`,
+        label: `${label}, and ${stack.length - 1} more here`,
+      };
 }

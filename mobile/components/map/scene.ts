@@ -11,7 +11,7 @@ export interface DrawnPin {
   selects: string;
   point: GeoPoint;
   text: string;
-  /** Set when the pin stands for several: `3`, or `2/3` while one of them is selected. */
+  /** Set when the pin stands for several: `+2`, or `2/3` while one of them is selected. */
   badge?: string;
   label: string;
   selected: boolean;

@@ -5,11 +5,16 @@ import type { MapScene } from './scene';
 
 const ZOOMS = { minZoom: 3, maxZoom: 18 };
 
+/** Keeps a selected pin clear of the edges, and of the card that opens at the map's foot. */
+const CLEARANCE: L.PanInsideOptions = { paddingTopLeft: [48, 48], paddingBottomRight: [48, 176] };
+
+const wantsMotion = (): boolean => !matchMedia('(prefers-reduced-motion: reduce)').matches;
+
 function newMap(element: HTMLElement, interactive: boolean): L.Map {
-  const animated = !matchMedia('(prefers-reduced-motion: reduce)').matches;
+  const animated = wantsMotion();
   const map = L.map(element, {
     ...ZOOMS,
-    zoomSnap: 0.25,
+    zoomSnap: 0.1,
     attributionControl: false,
     zoomControl: false,
     // A ResizeObserver follows the element instead, which also changes size without the window.
@@ -92,6 +97,14 @@ export function useLeaflet(host: RefObject<HTMLElement | null>, scene: MapScene)
     const drawn = L.circle([circle.centre.lat, circleLng], options).addTo(map);
     return () => void drawn.remove();
   }, [map, circle.centre.lat, circleLng, circle.radiusKm]);
+
+  const selected = scene.pins.find((pin) => pin.selected)?.point;
+  const selectedLat = selected?.lat;
+  const selectedLng = selected && lngNear(selected.lng, frame.centre.lng);
+  useEffect(() => {
+    if (selectedLat === undefined || selectedLng === undefined) return;
+    map?.panInside([selectedLat, selectedLng], { ...CLEARANCE, animate: wantsMotion() });
+  }, [map, selectedLat, selectedLng]);
 
   return map;
 }
