@@ -7,11 +7,7 @@ export function ServiceArea({ caregiver }: { caregiver: PublicCaregiver }): Reac
   const { areaLabel, point, serviceRadiusKm } = caregiver;
   return (
     <Card>
-      <AreaMap
-        centre={point}
-        radiusKm={serviceRadiusKm}
-        label={`Approximate area around ${areaLabel}`}
-      />
+      <AreaMap centre={point} radiusKm={serviceRadiusKm} areaLabel={areaLabel} />
       <Txt bold>
         Within {serviceRadiusKm} km of {areaLabel}
       </Txt>

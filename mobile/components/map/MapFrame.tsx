@@ -14,10 +14,11 @@ interface MapFrameProps extends Omit<MapScene, 'tileUrl' | 'onScale' | 'pins'> {
   /** Which pins fit side by side depends on the zoom. */
   pinsAt?: (kmPerPixel: number) => MapScene['pins'];
   style: StyleProp<ViewStyle>;
+  children?: ReactNode;
 }
 
 /** What every map has around its platform's surface: tiles, their credit and a scale bar. */
-export function MapFrame({ label, pinsAt, style, ...scene }: MapFrameProps): ReactNode {
+export function MapFrame({ label, pinsAt, style, children, ...scene }: MapFrameProps): ReactNode {
   const token = useServerInfo().data?.mapboxToken;
   const [kmPerPixel, setKmPerPixel] = useState<number>();
   const bar = kmPerPixel ? scaleBarFor(kmPerPixel) : undefined;
@@ -32,6 +33,7 @@ export function MapFrame({ label, pinsAt, style, ...scene }: MapFrameProps): Rea
           onScale={setKmPerPixel}
         />
       </View>
+      {children}
       {bar && (
         <View aria-hidden style={[styles.scale, { top: token ? space.xl : space.sm }]}>
           <Txt variant="tiny" color="muted">

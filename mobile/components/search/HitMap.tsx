@@ -65,7 +65,7 @@ const styles = StyleSheet.create({
   map: { marginHorizontal: space.md },
   partial: {
     position: 'absolute',
-    top: space.sm,
+    top: space.xl,
     alignSelf: 'center',
     paddingHorizontal: space.sm,
     paddingVertical: space.xxs,
@@ -73,6 +73,5 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     backgroundColor: palette.card,
   },
-  // Clear of the tile provider's credits.
-  card: { position: 'absolute', left: space.sm, right: space.sm, bottom: space.xl },
+  card: { position: 'absolute', left: space.sm, right: space.sm, bottom: space.md },
 });

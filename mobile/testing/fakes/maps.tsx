@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 export default class MapView extends Component<{ children?: ReactNode }> {
   animateToRegion() {}
+  animateCamera() {}
 
   render() {
     return <View testID="map" {...this.props} />;
