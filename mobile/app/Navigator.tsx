@@ -9,7 +9,7 @@ import { useRole } from '@/hooks/useRole';
 import { pageTitle } from '@/lib/pageTitle';
 import type { StackRoutes } from '@/lib/routes';
 import { laterScreen } from './laterScreen';
-import { linking } from './linking';
+import { linkingFor } from './linking';
 import { RoleTabs } from './RoleTabs';
 
 const Stack = createNativeStackNavigator<StackRoutes>();
@@ -21,7 +21,7 @@ export function Navigator(): ReactElement {
   const animation = useStillness() ? 'fade' : 'slide_from_right';
   return (
     <NavigationContainer
-      linking={linking}
+      linking={linkingFor(role)}
       theme={THEME}
       documentTitle={{ formatter: (options) => pageTitle(options?.title) }}
     >

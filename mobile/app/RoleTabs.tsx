@@ -1,14 +1,11 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ComponentType, ReactElement } from 'react';
-import type { Role } from '@nearpaw/domain';
 import { ScreenFrame } from '@/components/shell';
 import { TabBar, tabGlyph } from '@/components/ui';
 import { useRole } from '@/hooks/useRole';
-import type { TabRoutes } from '@/lib/routes';
+import { ROLE_TABS, type TabName, type TabRoutes } from '@/lib/routes';
 import { laterScreen } from './laterScreen';
 import { SearchScreen } from './tabs/SearchScreen';
-
-type TabName = keyof TabRoutes;
 
 const TABS: Record<TabName, { screen: ComponentType<never>; icon: ReturnType<typeof tabGlyph> }> = {
   Search: { screen: SearchScreen, icon: tabGlyph('magnify') },
@@ -26,15 +23,10 @@ const TABS: Record<TabName, { screen: ComponentType<never>; icon: ReturnType<typ
   Payouts: { screen: laterScreen('PayoutsScreen'), icon: tabGlyph('wallet', 'wallet-outline') },
 };
 
-const BARS: Record<Role, { home: TabName; tabs: TabName[] }> = {
-  owner: { home: 'Search', tabs: ['Pets', 'Bookings', 'Search', 'Chat', 'Profile'] },
-  caregiver: { home: 'Bookings', tabs: ['Listing', 'Payouts', 'Bookings', 'Chat', 'Profile'] },
-};
-
 const Tab = createBottomTabNavigator<TabRoutes>();
 
 export function RoleTabs(): ReactElement {
-  const { home, tabs } = BARS[useRole()];
+  const { home, tabs } = ROLE_TABS[useRole()];
   return (
     <Tab.Navigator
       initialRouteName={home}

@@ -1,10 +1,11 @@
-import type { LinkingOptions } from '@react-navigation/native';
+import { getStateFromPath, type LinkingOptions } from '@react-navigation/native';
 import { Platform } from 'react-native';
+import type { Role } from '@nearpaw/domain';
 import { openedLink } from '@/lib/openedLink';
-import type { StackRoutes } from '@/lib/routes';
+import { ROLE_TABS, type StackRoutes } from '@/lib/routes';
 
 /** Each screen's address: `/app/pets` in a browser, `nearpaw://pets` on a phone. */
-export const linking: LinkingOptions<StackRoutes> = {
+const addresses: LinkingOptions<StackRoutes> = {
   prefixes: ['nearpaw://'],
   getInitialURL: openedLink,
   config: {
@@ -29,3 +30,13 @@ export const linking: LinkingOptions<StackRoutes> = {
     },
   },
 };
+
+/** A link to a tab that this role lacks counts as unknown, and so opens Home. */
+export const linkingFor = (role: Role): LinkingOptions<StackRoutes> => ({
+  ...addresses,
+  getStateFromPath: (path, config) => {
+    const state = getStateFromPath(path, config);
+    const linked = state?.routes[0]?.state?.routes[0]?.name;
+    return !linked || ROLE_TABS[role].tabs.some((tab) => tab === linked) ? state : undefined;
+  },
+});

@@ -1,4 +1,5 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { Role } from '@nearpaw/domain';
 
 /** Params that live in a link's query string. Anyone can type a link, so check them on reading. */
 export type LinkParams = Partial<Record<string, string>>;
@@ -11,6 +12,13 @@ export type TabRoutes = {
   Profile: undefined;
   Listing: undefined;
   Payouts: undefined;
+};
+
+export type TabName = keyof TabRoutes;
+
+export const ROLE_TABS: Record<Role, { home: TabName; tabs: TabName[] }> = {
+  owner: { home: 'Search', tabs: ['Pets', 'Bookings', 'Search', 'Chat', 'Profile'] },
+  caregiver: { home: 'Bookings', tabs: ['Listing', 'Payouts', 'Bookings', 'Chat', 'Profile'] },
 };
 
 export type StackRoutes = {

@@ -38,7 +38,7 @@ export function SignInView(): ReactElement {
         onPress={() => signIn.mutate({ by: 'device' })}
       />
       <Txt variant="small" color="muted" center>
-        No password: a key kept on this device opens your account.
+        No password: this device keeps your key.
       </Txt>
       <View style={styles.links}>
         <Button

@@ -53,7 +53,7 @@ export function WelcomeView({ account }: { account: Account }): ReactElement {
         <Button
           compact
           variant="quiet"
-          label="Use another account"
+          label="Sign out"
           busy={signOut.isPending}
           onPress={() => signOut.mutate()}
         />

@@ -3,16 +3,7 @@ import type { ReactElement } from 'react';
 import { z } from 'zod';
 import { petInput, type SavedPet } from '@nearpaw/domain';
 import { useDiscardGuard } from '@/components/shell';
-import {
-  Banner,
-  Button,
-  Card,
-  Field,
-  GradientHeader,
-  Screen,
-  useConfirm,
-  useToasts,
-} from '@/components/ui';
+import { Banner, Button, Card, Field, GradientHeader, Screen, useConfirm } from '@/components/ui';
 import { space } from '@/constants';
 import { useForm } from '@/hooks/useForm';
 import { useRemovePet, useSavePet } from '@/hooks/useSavedPets';
@@ -26,7 +17,6 @@ const typedPet = petInput.extend({
 export function PetForm({ pet }: { pet?: SavedPet }): ReactElement {
   const navigation = useNavigation();
   const confirm = useConfirm();
-  const toasts = useToasts();
   const save = useSavePet(pet?.id);
   const remove = useRemovePet();
   const form = useForm(typedPet, {
@@ -39,8 +29,7 @@ export function PetForm({ pet }: { pet?: SavedPet }): ReactElement {
   const release = useDiscardGuard(form.dirty);
   const problem = save.error ?? remove.error;
 
-  const finish = (message: string): void => {
-    toasts.success(message);
+  const finish = (): void => {
     release();
     navigation.goBack();
   };
@@ -48,7 +37,7 @@ export function PetForm({ pet }: { pet?: SavedPet }): ReactElement {
   const submit = (): void =>
     form.submit((input) => {
       remove.reset();
-      save.mutate(input, { onSuccess: ({ name }) => finish(`Saved ${name}`) });
+      save.mutate(input, { onSuccess: finish });
     });
 
   const askToRemove = async ({ id, name }: SavedPet): Promise<void> => {
@@ -60,7 +49,7 @@ export function PetForm({ pet }: { pet?: SavedPet }): ReactElement {
     });
     if (!agreed) return;
     save.reset();
-    remove.mutate(id, { onSuccess: () => finish(`Deleted ${name}`) });
+    remove.mutate(id, { onSuccess: finish });
   };
 
   return (

@@ -1,13 +1,11 @@
 import type { ComponentProps, ReactElement } from 'react';
 import { GradientHeader } from '@/components/ui';
 import { useAccount } from '@/hooks/useAccount';
-import { serverUrl } from '@/lib/api';
 
 type Props = Omit<ComponentProps<typeof GradientHeader>, 'avatar' | 'onBack'>;
 
 /** The head of every tab: the user's avatar, a title, and round buttons such as the bell in `right`. */
 export function TabHeader(props: Props): ReactElement {
   const { displayName = '', avatarUrl } = useAccount().data ?? {};
-  const avatar = { name: displayName, uri: avatarUrl && serverUrl(avatarUrl) };
-  return <GradientHeader {...props} avatar={avatar} />;
+  return <GradientHeader {...props} avatar={{ name: displayName, uri: avatarUrl }} />;
 }
