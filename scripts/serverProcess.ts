@@ -6,6 +6,7 @@ import { ROOT } from './processes';
 export interface ServerProcess {
   /** Such as `http://127.0.0.1:41234`. */
   url: string;
+  pid: number | undefined;
   /** All that it has printed so far. */
   output(): string;
   /** Gives the exit status, or null when the signal killed it. */
@@ -16,9 +17,10 @@ export interface ServerProcess {
 export async function startNearpaw(
   command: 'demo' | 'start',
   settings: Record<string, string> = {},
+  program = 'dist/server/cli.js',
 ): Promise<ServerProcess> {
   // Nothing is inherited, so that a developer's own DATABASE_URL can't reach a test.
-  const child = spawn(process.execPath, [join(ROOT, 'dist/server/cli.js'), command], {
+  const child = spawn(process.execPath, [join(ROOT, program), command], {
     env: { PORT: '0', LOG_LEVEL: 'warn', ...settings },
     stdio: ['ignore', 'pipe', 'pipe'],
   });
@@ -39,6 +41,7 @@ export async function startNearpaw(
   });
   return {
     url,
+    pid: child.pid,
     output: () => output,
     stop: async (signal = 'SIGTERM') => {
       child.kill(signal);
