@@ -19,6 +19,10 @@ export interface Alternatives {
 const totalSql = (needs: Needs<string>, among: string): string =>
   `(select count(*)::int4 from near where ${takersSql(needs, among)} <> 0)`;
 
+/** The cheap half comes first, as most rows fail it when a search is empty. */
+const MATCHES = `case when ${takersSql(NEEDS, '$wanted::int8')} <> 0
+  then ${OPEN} & $wanted::int8 <> 0 else false end`;
+
 /* The radii are tried in turn, so no circle is read once a smaller one has found someone. */
 const statement = namedStatement<Alternatives>(
   'search_alternatives',
@@ -33,8 +37,8 @@ const statement = namedStatement<Alternatives>(
         select count(*) as total
         from unnest($widerKm::int4[], $widerBands::int2[], $widerWests::real[], $widerEasts::real[])
             strip(km, band, west, east),
-          ${inReachSql(`${OPEN} as open`, 'circle.reach')} found
-        where strip.km = circle.km and open & $wanted::int8 <> 0) counted
+          ${inReachSql('1', { reach: 'circle.reach', only: MATCHES })} found
+        where strip.km = circle.km) counted
       where counted.total > 0 order by circle.place limit 1) as wider,
     case when $dated::bool then ${totalSql(NEEDS, '$wanted::int8')} end as "withoutDates",
     array(

@@ -13,15 +13,19 @@ export const STRIPS =
   'unnest($bands::int2[], $wests::real[], $easts::real[]) strip(band, west, east)';
 
 /**
- * SQL: `columns` for each caregiver in a `strip` who is within both radii. `offset 0` keeps the
+ * SQL: `columns` for each caregiver in a `strip` who is within both radii and passes `only`.
+ * `offset 0` keeps the
  * planner to one index range per strip, and works each column out once however often it is used.
  */
-export const inReachSql = (columns: string, reach = '$reach::float8'): string => `lateral (
+export const inReachSql = (
+  columns: string,
+  { reach = '$reach::float8', only = 'true' } = {},
+): string => `lateral (
   select ${columns}
   from search_rows listed
   where listed.band = strip.band and listed.lng between strip.west and strip.east
     and x * $x::float8 + y * $y::float8 + z * $z::float8 >= greatest(listed.reach, ${reach})
-    and listed.id <> $searcherId::uuid
+    and ${only} and listed.id <> $searcherId::uuid
   offset 0)`;
 
 /** SQL: the set of services for which the caregiver is free. */
