@@ -10,6 +10,7 @@ export const ROOT = fileURLToPath(new URL('..', import.meta.url));
 /** The arguments that make Node run TypeScript. */
 export const WITH_TSX = ['--import', 'tsx'];
 
+const PROGRESS_EVERY_MS = 15_000;
 const STOP_SIGNALS = /** @type {const} */ (['SIGINT', 'SIGTERM']);
 
 /**
@@ -38,6 +39,22 @@ export async function runProgram(program, args, options = {}) {
   } finally {
     for (const signal of STOP_SIGNALS) process.off(signal, passOn);
   }
+}
+
+/**
+ * Tells stderr when slow work begins, that it goes on, and when it is done.
+ * @param {string} name
+ * @param {() => Promise<void>} work
+ */
+export async function withProgress(name, work) {
+  const began = performance.now();
+  /** @param {string} state */
+  const report = (state) =>
+    console.error(`${name}: ${state} (${Math.round((performance.now() - began) / 1000)} s)`);
+  console.error(`${name}: started`);
+  const timer = setInterval(report, PROGRESS_EVERY_MS, 'still working');
+  await work().finally(() => clearInterval(timer));
+  report('done');
 }
 
 /**

@@ -1,23 +1,15 @@
 import { existsSync, mkdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { inTurn, ROOT, runProgram, WITH_TSX } from '../processes';
+import { inTurn, ROOT, runProgram, WITH_TSX, withProgress } from '../processes';
 import { fingerprint } from './fingerprint';
 import { STEP_NAMES, STEPS, type StepName } from './steps';
 
 const STAMPS_DIR = join(ROOT, 'dist', '.stamps');
-const PROGRESS_EVERY_MS = 15_000;
 
 async function runStep(name: StepName): Promise<void> {
-  const began = performance.now();
-  const report = (state: string): void =>
-    console.error(`${name}: ${state} (${Math.round((performance.now() - began) / 1000)} s)`);
-  console.error(`${name}: building…`);
-  const progress = setInterval(report, PROGRESS_EVERY_MS, 'still building');
-  const { status, output } = await runProgram(process.execPath, [...WITH_TSX, STEPS[name].script], {
-    stdio: 'pipe',
-  }).finally(() => clearInterval(progress));
+  const args = [...WITH_TSX, STEPS[name].script];
+  const { status, output } = await runProgram(process.execPath, args, { stdio: 'pipe' });
   if (status !== 0) throw new Error(`${name}: the build failed.\n${output}`);
-  report('done');
 }
 
 async function buildStep(name: StepName): Promise<void> {
@@ -34,7 +26,7 @@ async function buildStep(name: StepName): Promise<void> {
     const built = wanted();
     mkdirSync(STAMPS_DIR, { recursive: true });
     rmSync(stamp, { force: true });
-    await runStep(name);
+    await withProgress(name, () => runStep(name));
     writeFileSync(stamp, built);
   });
 }
