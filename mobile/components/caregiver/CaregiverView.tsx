@@ -1,8 +1,18 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { PublicCaregiver } from '@nearpaw/domain';
-import { Banner, Bone, BoneRows, Card, GradientHeader, GroupHeading } from '@/components/ui';
-import { Notice, QueryView, Screen, Txt } from '@/components/ui';
+import {
+  Banner,
+  Bone,
+  BoneRows,
+  Card,
+  GradientHeader,
+  GroupHeading,
+  Notice,
+  QueryView,
+  Screen,
+  Txt,
+} from '@/components/ui';
 import { radius, space } from '@/constants';
 import { useCaregiver } from '@/hooks/useCaregiver';
 import { RequestError } from '@/lib/api';

@@ -90,7 +90,8 @@ const styles = StyleSheet.create({
     borderColor: palette.brand,
   },
   top: { ...row, flexWrap: 'wrap', columnGap: space.sm + space.xs },
-  words: { flex: 1, minWidth: '40%' },
+  // Wide enough that large text sends the price to a line of its own.
+  words: { flex: 1, minWidth: '52%' },
   price: { alignItems: 'flex-end', marginLeft: 'auto' },
   limits: { ...row, flexWrap: 'wrap', columnGap: space.sm, rowGap: space.xs },
   limit: { ...row, gap: space.xxs },

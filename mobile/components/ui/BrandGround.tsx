@@ -13,8 +13,10 @@ export function BrandGround({ style, children, ...view }: ViewProps): ReactEleme
       end={{ x: 1, y: 1 }}
       style={[styles.ground, style]}
     >
-      <View style={[styles.circle, styles.large]} />
-      <View style={[styles.circle, styles.small]} />
+      <View style={[StyleSheet.absoluteFill, styles.circles]}>
+        <View style={[styles.circle, styles.large]} />
+        <View style={[styles.circle, styles.small]} />
+      </View>
       {children}
     </LinearGradient>
   );
@@ -22,11 +24,12 @@ export function BrandGround({ style, children, ...view }: ViewProps): ReactEleme
 
 const styles = StyleSheet.create({
   ground: { overflow: 'hidden' },
+  // Clipped by themselves: as overflow of the ground, a browser could scroll the content by them.
+  circles: { overflow: 'hidden', pointerEvents: 'none' },
   circle: {
     position: 'absolute',
     borderRadius: radius.pill,
     backgroundColor: palette.watermark,
-    pointerEvents: 'none',
   },
   large: { width: 176, height: 176, top: -88, right: -32 },
   small: { width: 112, height: 112, bottom: -56, left: -24 },

@@ -59,8 +59,8 @@ export function HeroCard({ title, subtitle, left, right, stats, children }: Prop
 const styles = StyleSheet.create({
   card: { padding: space.md, gap: space.md, borderRadius: radius.xl },
   paw: { position: 'absolute', top: -space.xs, right: space.xs, transform: [{ rotate: '18deg' }] },
-  top: { flexDirection: 'row', alignItems: 'center', gap: space.md },
-  words: { flex: 1 },
+  top: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.md },
+  words: { flex: 1, minWidth: '45%' },
   stats: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
   stat: {
     flexGrow: 1,

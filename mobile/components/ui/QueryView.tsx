@@ -1,6 +1,7 @@
 import type { FetchStatus } from '@tanstack/react-query';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
+import { RequestError } from '@/lib/api';
 import { Banner } from './Banner';
 import { BoneRows } from './Bone';
 import { Notice } from './Notice';
@@ -31,32 +32,23 @@ export function QueryView<Data>({
   children,
 }: Props<Data>): ReactElement {
   const retry = { label: 'Try again', onPress: () => void refetch() };
+  const unreachable = error instanceof RequestError && error.status === null;
   if (data !== undefined) {
     return (
       <>
         {error && fetchStatus === 'idle' && (
-          <Banner kind="error" message={error.message} action={retry} />
+          <Banner kind={unreachable ? 'offline' : 'error'} message={error.message} action={retry} />
         )}
         {empty && isEmpty(data) ? empty : children(data)}
       </>
     );
   }
-  if (fetchStatus === 'paused') {
-    return (
-      <Notice
-        icon="cloud-off-outline"
-        tone="waiting"
-        title="No connection"
-        message="This will load as soon as you are back online."
-      />
-    );
-  }
   if (error && fetchStatus === 'idle') {
     return (
       <Notice
-        icon="alert-circle-outline"
-        tone="error"
-        title="That didn’t load"
+        icon={unreachable ? 'cloud-off-outline' : 'alert-circle-outline'}
+        tone={unreachable ? 'waiting' : 'error'}
+        title={unreachable ? 'Offline' : 'That didn’t load'}
         message={error.message}
         action={retry}
       />

@@ -43,24 +43,27 @@ test('a locked sheet can’t be closed', () => {
 });
 
 test('two taps choose days, never backwards or across a blocked day', () => {
-  let span: DaySpan | undefined;
+  const chosen = jest.fn();
   function Days() {
     const [value, setValue] = useState<DaySpan>();
-    span = value;
+    const choose = (span: DaySpan) => {
+      chosen(span);
+      setValue(span);
+    };
     const blocked = [{ start: '2030-03-20' }];
-    return <DayRangeCalendar {...{ value, blocked }} onChange={setValue} minDate="2030-03-05" />;
+    return <DayRangeCalendar {...{ value, blocked }} onChange={choose} minDate="2030-03-05" />;
   }
   render(<Days />);
   const tap = (...days: number[]) => days.forEach((day) => press(`${day} March 2030`));
 
   tap(4, 20);
-  expect(span).toBeUndefined();
+  expect(chosen).not.toHaveBeenCalled();
   tap(12, 10, 14);
-  expect(span).toEqual({ start: '2030-03-10', end: '2030-03-14' });
+  expect(chosen).toHaveBeenLastCalledWith({ start: '2030-03-10', end: '2030-03-14' });
   tap(18, 22);
-  expect(span).toEqual({ start: '2030-03-22' });
+  expect(chosen).toHaveBeenLastCalledWith({ start: '2030-03-22' });
   tap(22);
-  expect(span).toEqual({ start: '2030-03-22', end: '2030-03-22' });
+  expect(chosen).toHaveBeenLastCalledWith({ start: '2030-03-22', end: '2030-03-22' });
 });
 
 test('a failed refresh keeps the data on screen and offers another try', () => {
