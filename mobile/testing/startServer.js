@@ -1,11 +1,9 @@
 const { execFileSync, spawn } = require('node:child_process');
-const { join } = require('node:path');
 const { createInterface } = require('node:readline');
 
-const cwd = join(__dirname, '../..');
-
 /** One demo server for every test. Tests keep apart by signing in as fresh subjects. */
-module.exports = async () => {
+module.exports = async ({ rootDir }) => {
+  const cwd = `${rootDir}/..`;
   const build = ['scripts/run.js', 'scripts/build/main.ts', 'gazetteer', 'server', 'template'];
   execFileSync(process.execPath, build, { cwd, stdio: 'inherit' });
 

@@ -70,6 +70,14 @@ describe('sign-in', () => {
     await onTab('Search');
   });
 
+  it('opens the demo’s sample caregiver without making a device key', async () => {
+    openApp();
+    await tap('Try it as a sample caregiver');
+    await onTab('Bookings');
+    expect((await keptAccount()).roles).toContain('caregiver');
+    expect(keychain.has('deviceKey')).toBe(false);
+  });
+
   it('offers a retry when the account fails to load', async () => {
     interceptOnce('GET /me', async () => Response.json({ message: 'Slow down.' }, { status: 429 }));
     openApp({ as: await newPerson() });
