@@ -50,3 +50,19 @@ test('a broken link says so and leads back to the tabs', async () => {
   await page.getByRole('button', { name: 'Go back' }).click();
   await expect(page.getByRole('tab', { name: 'Search' })).toBeVisible();
 });
+
+test('an unreachable server shows as offline, and another try recovers', async () => {
+  const { id } = await demo.caregiver();
+  const page = await demo.open({ path: `caregivers/${id}` });
+  await expect(page.getByTestId('offer-boarding')).toBeVisible();
+  await page.route(
+    (url) => url.pathname === `/caregivers/${id}`,
+    (route) => route.abort(),
+  );
+  await page.reload();
+  await expect(page.getByText('Offline', { exact: true }).last()).toBeVisible();
+
+  await page.unrouteAll();
+  await page.getByRole('button', { name: 'Try again' }).click();
+  await expect(page.getByTestId('offer-boarding')).toBeVisible();
+});

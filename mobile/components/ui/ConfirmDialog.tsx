@@ -4,7 +4,7 @@ import { palette, radius, space, tones } from '@/constants';
 import { Button } from './Button';
 import type { Question } from './feedbackContext';
 import { IconBadge } from './IconBadge';
-import { Txt } from './Txt';
+import { TitleBlock } from './TitleBlock';
 
 export function ConfirmDialog({
   title,
@@ -27,14 +27,7 @@ export function ConfirmDialog({
       <ScrollView style={styles.scrim} contentContainerStyle={styles.centre}>
         <View style={styles.card}>
           <IconBadge icon={icon} tint={destructive ? tones.error : tones.brand} size={56} round />
-          <Txt role="heading" variant="heading" center>
-            {title}
-          </Txt>
-          {message ? (
-            <Txt color="muted" center>
-              {message}
-            </Txt>
-          ) : null}
+          <TitleBlock look="centred" title={title} line={message} style={styles.words} />
           <View style={styles.buttons}>
             <Button variant="secondary" label={cancelLabel} onPress={decline} style={styles.half} />
             <Button
@@ -62,6 +55,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.xl,
     backgroundColor: palette.card,
   },
+  words: { gap: space.sm, maxWidth: '100%' },
   buttons: {
     alignSelf: 'stretch',
     flexDirection: 'row',

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { palette, radius, space, type IconName } from '@/constants';
 import { BrandGround } from './BrandGround';
 import { Icon } from './Icon';
+import { TitleBlock } from './TitleBlock';
 import { Txt } from './Txt';
 
 interface Props {
@@ -22,16 +23,7 @@ export function HeroCard({ title, subtitle, left, right, stats, children }: Prop
       </View>
       <View style={styles.top}>
         {left}
-        <View style={styles.words}>
-          <Txt role="heading" variant="title" color="onBrand">
-            {title}
-          </Txt>
-          {subtitle ? (
-            <Txt variant="small" color="onBrand">
-              {subtitle}
-            </Txt>
-          ) : null}
-        </View>
+        <TitleBlock look="hero" title={title} line={subtitle} style={styles.words} />
         {right}
       </View>
       {stats && (

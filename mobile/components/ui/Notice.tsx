@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { palette, space, tones, type IconName, type Tone } from '@/constants';
 import { Button } from './Button';
 import { IconBadge } from './IconBadge';
-import { Txt } from './Txt';
+import { TitleBlock } from './TitleBlock';
 
 interface Props {
   icon: IconName;
@@ -21,16 +21,13 @@ export function Notice({ icon, title, message, tone, action, children }: Props):
   return (
     <View style={styles.notice}>
       <IconBadge icon={icon} tint={tone ? tones[tone] : MINT} size={72} round />
-      <View role={tone === 'error' ? 'alert' : undefined} style={styles.words}>
-        <Txt role="heading" variant="heading" center>
-          {title}
-        </Txt>
-        {message ? (
-          <Txt color="muted" center>
-            {message}
-          </Txt>
-        ) : null}
-      </View>
+      <TitleBlock
+        look="centred"
+        title={title}
+        line={message}
+        role={tone === 'error' ? 'alert' : undefined}
+        style={styles.words}
+      />
       {action && <Button compact {...action} style={styles.action} />}
       {children}
     </View>

@@ -7,7 +7,7 @@ import { FeedbackOutlet } from './FeedbackProvider';
 import { IconBadge } from './IconBadge';
 import { NATIVE_DRIVER, useStillness } from './motion';
 import { RoundButton } from './RoundButton';
-import { Txt } from './Txt';
+import { TitleBlock } from './TitleBlock';
 
 interface Props {
   open: boolean;
@@ -60,16 +60,7 @@ export function Sheet({
       <View style={styles.grip} />
       <View style={styles.row}>
         {icon && <IconBadge icon={icon} tint={ON_GRADIENT} />}
-        <View style={styles.words}>
-          <Txt role="heading" variant="heading" color="onBrand">
-            {title}
-          </Txt>
-          {subtitle ? (
-            <Txt variant="small" color="onBrand">
-              {subtitle}
-            </Txt>
-          ) : null}
-        </View>
+        <TitleBlock look="sheet" title={title} line={subtitle} style={styles.words} />
         <RoundButton icon="close" label="Close" disabled={locked} onPress={close} />
       </View>
     </BrandGround>
