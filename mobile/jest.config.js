@@ -13,6 +13,7 @@ const UNTRANSPILED = [
 ];
 
 const project = (platform) => ({
+  displayName: platform,
   preset: `jest-expo/${platform}`,
   resolver: 'react-native-worklets/jest/resolver.js',
   // The sources, as Metro takes them: worklets in the CommonJS build capture all of react-native.
