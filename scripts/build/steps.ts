@@ -14,7 +14,7 @@ export const STEPS = {
   },
   server: {
     script: 'scripts/build/server.ts',
-    inputs: ['server/src', 'domain/src', 'package.json'],
+    inputs: ['server/src', 'domain/src', 'package.json', 'scripts/build/bundleServer.ts'],
     output: 'dist/server/cli.js',
   },
   template: {

@@ -26,10 +26,13 @@ const countsSql = <Key extends string>(
 
 const OFFER_INDEX = `(array_position('{${SERVICE_KINDS.join()}}'::text[], o.kind) - 1)`;
 
-const searchSql = ({ keys, cursor }: (typeof ORDERS)[SearchSort]): string => `
+/** SQL: from-items that give `columns` for everyone within both radii, but the searcher. */
+type RowSource = (columns: string) => string;
+
+const searchSql = ({ keys, cursor }: (typeof ORDERS)[SearchSort], source: RowSource): string => `
   with near as materialized (
     select found.*, open & $wanted::int8 as matching
-    from ${STRIPS}, ${inReachSql(`
+    from ${source(`
       id, rating_avg, rating_count, refused, ${OPEN} as open, ${REMOTENESS} as remoteness`)} found
     where open <> 0
   ), page as (
@@ -59,14 +62,18 @@ const searchSql = ({ keys, cursor }: (typeof ORDERS)[SearchSort]): string => `
       offset 0) shown) as page
   from near`;
 
-const STATEMENTS = {
-  distance: namedStatement<Matches>('search_by_distance', searchSql(ORDERS.distance)),
-  rating: namedStatement<Matches>('search_by_rating', searchSql(ORDERS.rating)),
-};
+/** The search over any source of rows, so that a benchmark can time another index on the same. */
+export function matcherOver(name: string, source: RowSource): Matcher {
+  const statements = {
+    distance: namedStatement<Matches>(`${name}_by_distance`, searchSql(ORDERS.distance, source)),
+    rating: namedStatement<Matches>(`${name}_by_rating`, searchSql(ORDERS.rating, source)),
+  };
+  return (database, criteria) =>
+    statements[criteria.sort](database, {
+      ...scanValues(criteria),
+      ...criteria.after,
+      take: criteria.take,
+    });
+}
 
-export const findMatches: Matcher = (database, criteria) =>
-  STATEMENTS[criteria.sort](database, {
-    ...scanValues(criteria),
-    ...criteria.after,
-    take: criteria.take,
-  });
+export const findMatches = matcherOver('search', (columns) => `${STRIPS}, ${inReachSql(columns)}`);

@@ -66,14 +66,9 @@ function toHit(match: Match, quote: Quoter): SearchHit {
   };
 }
 
-export async function searchCaregivers(
-  { database, clock, matcher = findMatches }: Context,
-  searcherId: string,
-  query: SearchQuery,
-): Promise<SearchResults> {
+export function criteriaFor(query: SearchQuery, searcherId: string, now: Date): Criteria {
   const { lat, lng, radiusKm, pet, service, sort, cursor, limit } = query;
-  const now = clock.now();
-  const criteria: Criteria = {
+  return {
     searcherId,
     centre: { lat, lng },
     radiusKm,
@@ -84,6 +79,16 @@ export async function searchCaregivers(
     after: readCursor(cursor, CURSORS[sort]),
     take: limit + 1,
   };
+}
+
+export async function searchCaregivers(
+  { database, clock, matcher = findMatches }: Pick<Context, 'database' | 'clock' | 'matcher'>,
+  searcherId: string,
+  query: SearchQuery,
+): Promise<SearchResults> {
+  const { sort, limit } = query;
+  const now = clock.now();
+  const criteria = criteriaFor(query, searcherId, now);
   const { page, total, counts } = await matcher(database, criteria);
   const { items, nextCursor } = toPage(page, limit, (last) => [
     sort,
