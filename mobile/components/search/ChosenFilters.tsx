@@ -8,6 +8,7 @@ import { animalGroupText, chosenVisits, clearedFilters, countOf, datesText } fro
 import { editAnimalGroup, withoutDates } from '@/lib/search';
 import type { HouseholdMember, SearchFilters } from '@/lib/search';
 import type { RefinePane } from './RefineSheet';
+import { SideScroll } from './SideScroll';
 
 interface Props {
   filters: SearchFilters;
@@ -16,7 +17,7 @@ interface Props {
   onOpen: (pane: RefinePane) => void;
 }
 
-/** A chip for each filter of the sheet. They wrap, so that none that is set can hide. */
+/** A chip for each filter of the sheet. One row, so that the results never jump. */
 export function ChosenFilters({ filters, household, edit, onOpen }: Props): ReactNode {
   const { dates, radiusKm, service } = filters;
   const visits = chosenVisits(filters);
@@ -26,53 +27,55 @@ export function ChosenFilters({ filters, household, edit, onOpen }: Props): Reac
 
   return (
     <View role="group" aria-label="More filters" style={styles.row}>
-      <Chip
-        icon="calendar-range"
-        label={dates ? datesText(dates) : 'Dates'}
-        spoken={dates && `Dates, ${datesText(dates)}`}
-        selected={dates && true}
-        onPress={() => onOpen('dates')}
-        onRemove={dates && (() => edit(withoutDates))}
-      />
-      {visits !== undefined && (
+      <SideScroll contentContainerStyle={styles.chips}>
         <Chip
-          icon="repeat"
-          label={countOf(visits, 'visit')}
-          selected
+          icon="calendar-range"
+          label={dates ? datesText(dates) : 'Dates'}
+          spoken={dates && `Dates, ${datesText(dates)}`}
+          selected={dates && true}
           onPress={() => onOpen('dates')}
-          onRemove={() => edit((now) => ({ ...now, visits: undefined }))}
+          onRemove={dates && (() => edit(withoutDates))}
         />
-      )}
-      {described.map((group) => (
+        {visits !== undefined && (
+          <Chip
+            icon="repeat"
+            label={countOf(visits, 'visit')}
+            selected
+            onPress={() => onOpen('dates')}
+            onRemove={() => edit((now) => ({ ...now, visits: undefined }))}
+          />
+        )}
+        {described.map((group) => (
+          <Chip
+            key={group.type}
+            icon={petIcon[group.type]}
+            label={animalGroupText(group)}
+            selected
+            onPress={() => onOpen('pets')}
+            onRemove={() =>
+              edit((now) => editAnimalGroup(now, group.type, { count: 1, weightKg: undefined }))
+            }
+          />
+        ))}
+        {described.length === 0 && (
+          <Chip
+            icon="weight"
+            label={heaviestKg ? `${heaviestKg} kg` : 'Weight'}
+            spoken={heaviestKg ? `Weight, ${heaviestKg} kg` : undefined}
+            onPress={() => onOpen('pets')}
+          />
+        )}
         <Chip
-          key={group.type}
-          icon={petIcon[group.type]}
-          label={animalGroupText(group)}
-          selected
-          onPress={() => onOpen('pets')}
-          onRemove={() =>
-            edit((now) => editAnimalGroup(now, group.type, { count: 1, weightKg: undefined }))
+          icon="map-marker-radius-outline"
+          label={`${radiusKm} km`}
+          spoken={`Radius, ${radiusKm} km`}
+          selected={radiusSet || undefined}
+          onPress={() => onOpen('radius')}
+          onRemove={
+            radiusSet ? () => edit((now) => ({ ...now, radiusKm: DEFAULT_RADIUS_KM })) : undefined
           }
         />
-      ))}
-      {described.length === 0 && (
-        <Chip
-          icon="weight"
-          label={heaviestKg ? `${heaviestKg} kg` : 'Weight'}
-          spoken={heaviestKg ? `Weight, ${heaviestKg} kg` : undefined}
-          onPress={() => onOpen('pets')}
-        />
-      )}
-      <Chip
-        icon="map-marker-radius-outline"
-        label={`${radiusKm} km`}
-        spoken={`Radius, ${radiusKm} km`}
-        selected={radiusSet || undefined}
-        onPress={() => onOpen('radius')}
-        onRemove={
-          radiusSet ? () => edit((now) => ({ ...now, radiusKm: DEFAULT_RADIUS_KM })) : undefined
-        }
-      />
+      </SideScroll>
       {(household.length > 0 || service || dates || radiusSet) && (
         <Tap label="Clear filters" onPress={() => edit(clearedFilters)} style={styles.clear}>
           <Txt variant="small" color="brand" bold>
@@ -85,11 +88,7 @@ export function ChosenFilters({ filters, household, edit, onOpen }: Props): Reac
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    columnGap: space.xs + space.xxs,
-    paddingHorizontal: space.md,
-  },
-  clear: { marginLeft: 'auto', alignItems: 'flex-end', justifyContent: 'center' },
+  row: { flexDirection: 'row' },
+  chips: { gap: space.xs + space.xxs, paddingLeft: space.md, paddingRight: space.xs },
+  clear: { justifyContent: 'center', paddingLeft: space.sm, paddingRight: space.md },
 });

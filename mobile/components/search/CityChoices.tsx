@@ -50,12 +50,10 @@ export function DemoCities({ edit }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  group: { alignSelf: 'stretch', alignItems: 'center', gap: space.xxs },
+  group: { alignSelf: 'stretch', gap: space.xxs },
   chips: {
-    alignSelf: 'stretch',
     flexDirection: 'row',
     flexWrap: 'wrap',
-    justifyContent: 'center',
     columnGap: space.sm,
   },
 });

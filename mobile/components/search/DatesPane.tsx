@@ -22,7 +22,11 @@ function StayLength({ place, filters, edit, now }: Props & { now: Date }): React
       </Txt>
     );
   if (!service) {
-    return <Txt color="muted" center>{`${datesText(dates)}. Choose a service to see totals.`}</Txt>;
+    return (
+      <Txt bold center>
+        {datesText(dates)}
+      </Txt>
+    );
   }
   const { unit, label } = SERVICES[service];
   const stay = stayForDates(dates, unit, place.timeZone, now);
@@ -50,8 +54,8 @@ function StayLength({ place, filters, edit, now }: Props & { now: Date }): React
   );
 }
 
-export function DatesPane(props: Props): ReactNode {
-  const { place, filters, edit } = props;
+export function DatesPane(props: Props & { hasPets: boolean }): ReactNode {
+  const { place, filters, hasPets, edit } = props;
   const [now] = useState(() => new Date());
   const [span, setSpan] = useState<DaySpan | undefined>(
     filters.dates && { start: filters.dates.startDate, end: filters.dates.endDate },
@@ -74,6 +78,11 @@ export function DatesPane(props: Props): ReactNode {
       />
       <Card aria-live="polite">
         <StayLength {...props} now={now} />
+        {filters.dates && !(filters.service && hasPets) && (
+          <Txt variant="small" color="muted" center>
+            Choose pets and a service to see the whole price.
+          </Txt>
+        )}
       </Card>
     </>
   );

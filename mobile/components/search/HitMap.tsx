@@ -53,7 +53,7 @@ export function HitMap(props: Props): ReactNode {
         </Txt>
       )}
       {selected && (
-        <View style={styles.card}>
+        <View testID="map-card" style={styles.card}>
           <HitCard hit={selected} serviceChosen={serviceChosen} onOpen={onOpen} />
         </View>
       )}

@@ -58,7 +58,7 @@ export function PlacePrompt({ field, edit }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  prompt: { gap: space.md, paddingHorizontal: space.md, paddingTop: space.sm },
+  prompt: { gap: space.md, paddingHorizontal: space.md, paddingVertical: space.sm },
   card: { gap: space.md },
   row: { flexDirection: 'row', alignItems: 'center', gap: space.md },
   words: { flex: 1 },

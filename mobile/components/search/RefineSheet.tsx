@@ -59,7 +59,9 @@ export function RefineSheet(props: Props): ReactNode {
       onClose={close}
       footer={<Button label={showLabel(total)} onPress={show} />}
     >
-      {pane === 'dates' && <DatesPane {...{ place, filters, edit }} />}
+      {pane === 'dates' && (
+        <DatesPane {...{ place, filters, edit }} hasPets={household.length > 0} />
+      )}
       {pane === 'radius' && <RadiusPane place={place} radiusKm={filters.radiusKm} edit={edit} />}
       {pane === 'pets' && (
         <PetsPane

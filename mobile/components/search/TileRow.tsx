@@ -1,8 +1,9 @@
 import { useRef, type ReactNode } from 'react';
-import { Platform, ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ScrollView } from 'react-native';
 import { Icon, Txt } from '@/components/ui';
 import { palette, space, type IconName } from '@/constants';
 import { caregiversText } from '@/lib/search';
+import { SideScroll } from './SideScroll';
 
 interface Props {
   title: string;
@@ -29,20 +30,12 @@ export function TileRow({ title, label, firstChosen, note, children }: Props): R
   };
   return (
     <View role="group" aria-label={label}>
-      <ScrollView
-        ref={row}
-        horizontal
-        // A mouse can't swipe.
-        showsHorizontalScrollIndicator={Platform.OS === 'web'}
-        keyboardShouldPersistTaps="handled"
-        onContentSizeChange={revealChosen}
-        contentContainerStyle={styles.tiles}
-      >
+      <SideScroll ref={row} onContentSizeChange={revealChosen} contentContainerStyle={styles.tiles}>
         <Txt aria-hidden variant="small" color="muted" bold style={styles.title}>
           {title}
         </Txt>
         {children}
-      </ScrollView>
+      </SideScroll>
       {note && (
         <View style={styles.note}>
           <Icon name={note.icon} size={16} color={palette.brand} />
