@@ -177,13 +177,10 @@ test('a failed search says so, and can be tried again', async () => {
   const page = await demo.open({ path });
   const screen = searchScreen(page);
   await screen.expectTotal(3);
-  await page.context().setOffline(true);
+  await page.route(/caregivers\/search/, (route) => route.abort());
   await screen.tile('Walks').click();
   await expect(page.getByText('No connection')).toBeVisible();
   await expect(screen.cards).toHaveCount(0);
-  await page.route(/caregivers\/search/, (route) => route.abort());
-  await page.context().setOffline(false);
-  await screen.button('Try again').waitFor();
   await page.unrouteAll();
   await screen.button('Try again').click();
   await screen.expectTotal(1);
