@@ -13,7 +13,8 @@ CREATE TABLE "search_rows" (
 	"rating_count" integer NOT NULL,
 	"omitted_until" timestamp (3) with time zone,
 	"coming_busy" "tstzmultirange",
-	"all_busy" "tstzmultirange"
+	"all_busy" "tstzmultirange",
+	"card" json NOT NULL
 );
 --> statement-breakpoint
 ALTER TABLE "search_rows" ADD CONSTRAINT "search_rows_id_caregiver_profiles_user_id_fk" FOREIGN KEY ("id") REFERENCES "public"."caregiver_profiles"("user_id") ON DELETE cascade ON UPDATE no action;

@@ -1,8 +1,9 @@
 import { EARTH_RADIUS_KM, PET_TYPES, SERVICE_KINDS, type SearchSort } from '@nearpaw/domain';
-import { holdsServiceSql, takenTypesSql, takesTypeSql } from './lanes';
-import type { Matcher, Matches } from './matcher';
+import type { Card } from '../db/schema';
+import { EVERY_SERVICE, holdsService, holdsServiceSql, takersSql, takesTypeSql } from './lanes';
+import type { Match, Matcher, Matches, Position } from './matcher';
 import { namedStatement } from './namedStatement';
-import { OPEN, STRIPS, inReachSql, scanValues } from './scan';
+import { NEEDS, OPEN, STRIPS, inReachSql, scanValues } from './scan';
 
 /** Each order as ascending keys, and the cursor's value for them. */
 const ORDERS: Record<SearchSort, { keys: string; cursor: string }> = {
@@ -18,25 +19,22 @@ const REMOTENESS = ['x', 'y', 'z']
   .map((axis) => `(${axis} - $${axis}::float8) * (${axis} - $${axis}::float8)`)
   .join(' + ');
 
-const countsSql = <Key extends string>(
-  keys: readonly Key[],
-  test: (key: Key, index: number) => string,
-): string =>
-  `json_build_object(${keys.map((key, index) => `'${key}', count(*) filter (where ${test(key, index)})`).join()})`;
+const countsSql = <Key extends string>(keys: readonly Key[], test: (key: Key) => string): string =>
+  `json_build_object(${keys.map((key) => `'${key}', count(*) filter (where ${test(key)})`).join()})`;
 
-const OFFER_INDEX = `(array_position('{${SERVICE_KINDS.join()}}'::text[], o.kind) - 1)`;
-
-/** SQL: from-items that give `columns` for everyone within both radii, but the searcher. */
-type RowSource = (columns: string) => string;
+/** SQL: from-items that give `columns` for all others within both radii who pass `only`. */
+type RowSource = (columns: string, only: string) => string;
 
 const searchSql = ({ keys, cursor }: (typeof ORDERS)[SearchSort], source: RowSource): string => `
   with near as materialized (
     select found.*, open & $wanted::int8 as matching
-    from ${source(`
-      id, rating_avg, rating_count, refused, ${OPEN} as open, ${REMOTENESS} as remoteness`)} found
+    from ${source(
+      `${OPEN} as open, refused, ${REMOTENESS} as remoteness, id, rating_avg, rating_count`,
+      `${takersSql(NEEDS, String(EVERY_SERVICE))} <> 0`,
+    )} found
     where open <> 0
   ), page as (
-    select id, rating_avg, rating_count, remoteness, matching, refused from near page
+    select id, rating_avg, rating_count, remoteness, matching from near page
     where matching <> 0 and ($id::uuid is null or (${keys}) > (${cursor}))
     order by ${keys} limit $take::int4
   )
@@ -44,36 +42,66 @@ const searchSql = ({ keys, cursor }: (typeof ORDERS)[SearchSort], source: RowSou
     (count(*) filter (where matching <> 0))::int4 as total,
     json_build_object(
       'petTypes', ${countsSql(PET_TYPES, (type) => takesTypeSql('matching', type))},
-      'services', ${countsSql(SERVICE_KINDS, (_, index) => holdsServiceSql('open', index))}
+      'services', ${countsSql(SERVICE_KINDS, (service) => holdsServiceSql('open', service))}
     ) as counts,
     (select coalesce(json_agg(shown order by ${keys}), '[]') from page, lateral (
       select page.id, page.remoteness, page.rating_avg as "ratingAvg",
-        page.rating_count as "ratingCount",
-        ${2 * EARTH_RADIUS_KM} * asin(sqrt(page.remoteness) / 2) as "distanceKm",
-        u.display_name as "displayName", coalesce(p.photo_urls[1], u.avatar_url) as "photoUrl",
-        u.sample, p.area_label as "areaLabel", p.lat, p.lng, p.time_zone as "timeZone",
-        o.kind, o.price_cents as "priceCents", o.currency,
-        ${takenTypesSql('o.index')} as "petTypes"
-      from users u, caregiver_profiles p, lateral (
-        select kind, price_cents, currency, ${OFFER_INDEX} as index from service_offers o
-        where o.caregiver_id = page.id and ${holdsServiceSql('page.matching', OFFER_INDEX)}
-        order by price_cents, index limit 1) o
-      where u.id = page.id and p.user_id = page.id
+        page.rating_count as "ratingCount", page.matching::text, whole.card,
+        u.display_name as "displayName", u.avatar_url as "avatarUrl", u.sample
+      from users u, search_rows whole
+      where u.id = page.id and whole.id = page.id
       offset 0) shown) as page
   from near`;
 
-/** The search over any source of rows, so that a benchmark can time another index on the same. */
-export function matcherOver(name: string, source: RowSource): Matcher {
-  const statements = {
-    distance: namedStatement<Matches>(`${name}_by_distance`, searchSql(ORDERS.distance, source)),
-    rating: namedStatement<Matches>(`${name}_by_rating`, searchSql(ORDERS.rating, source)),
-  };
-  return (database, criteria) =>
-    statements[criteria.sort](database, {
-      ...scanValues(criteria),
-      ...criteria.after,
-      take: criteria.take,
-    });
+interface Shown extends Position, Pick<Match, 'displayName' | 'sample'> {
+  /** The set of services that match, as text, since it has more bits than a JSON number. */
+  matching: string;
+  avatarUrl: string | null;
+  card: Card;
 }
 
-export const findMatches = matcherOver('search', (columns) => `${STRIPS}, ${inReachSql(columns)}`);
+function toMatch(shown: Shown): Match {
+  const { card } = shown;
+  const matching = BigInt(shown.matching);
+  const offer = card.offers.find(([service]) => holdsService(matching, service));
+  if (!offer) throw new Error(`The search row of ${shown.id} lacks the offer that it matched.`);
+  const [kind, priceCents, currency, petTypes] = offer;
+  return {
+    id: shown.id,
+    remoteness: shown.remoteness,
+    ratingAvg: shown.ratingAvg,
+    ratingCount: shown.ratingCount,
+    distanceKm: 2 * EARTH_RADIUS_KM * Math.asin(Math.sqrt(shown.remoteness) / 2),
+    displayName: shown.displayName,
+    photoUrl: card.photoUrl ?? shown.avatarUrl,
+    sample: shown.sample,
+    areaLabel: card.areaLabel,
+    lat: card.lat,
+    lng: card.lng,
+    timeZone: card.timeZone,
+    kind,
+    priceCents,
+    currency,
+    petTypes,
+  };
+}
+
+/** The search over any source of rows, so that a benchmark can time another index on the same. */
+export function matcherOver(name: string, source: RowSource): Matcher {
+  const prepare = (sort: SearchSort) =>
+    namedStatement<Omit<Matches, 'page'> & { page: Shown[] }>(
+      `${name}_by_${sort}`,
+      searchSql(ORDERS[sort], source),
+    );
+  const statements = { distance: prepare('distance'), rating: prepare('rating') };
+  return async (database, criteria) => {
+    const values = Object.assign(scanValues(criteria), criteria.after, { take: criteria.take });
+    const { total, counts, page } = await statements[criteria.sort](database, values);
+    return { total, counts, page: page.map(toMatch) };
+  };
+}
+
+export const findMatches = matcherOver(
+  'search',
+  (columns, only) => `${STRIPS}, ${inReachSql(columns, { only })}`,
+);

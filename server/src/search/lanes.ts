@@ -31,6 +31,9 @@ export const serviceSet = (holds: (service: ServiceKind) => boolean): bigint =>
 
 export const EVERY_SERVICE = serviceSet(() => true);
 
+export const holdsService = (services: bigint, service: ServiceKind): boolean =>
+  (services & (BigInt(FLAG) << BigInt(SERVICE_KINDS.indexOf(service) * LANE_BITS))) !== 0n;
+
 export function packLimits(
   limitsOf: (service: ServiceKind) => PetLimits | undefined,
 ): Record<'refused' | 'gramsHigh' | 'gramsLow', bigint> {
@@ -65,19 +68,9 @@ export const takersSql = ({ types, high, low }: Needs<string>, among: string): s
   & (grams_high - ${high} + (((grams_low - ${low}) & ${EVERY_SERVICE}) >> ${FLAG_BIT}))
   & ${among})`;
 
-/** SQL: whether the set `services` holds the service at a zero-based index of SERVICE_KINDS. */
-export const holdsServiceSql = (services: string, index: string | number): string =>
-  `${services} & (${FLAG}::int8 << (${index} * ${LANE_BITS})) <> 0`;
+export const holdsServiceSql = (services: string, service: ServiceKind): string =>
+  `${services} & ${serviceSet((kind) => kind === service)}::int8 <> 0::int8`;
 
 /** SQL: whether any offer of the set `services` takes a pet type. */
 export const takesTypeSql = (services: string, type: PetKind): string =>
   `(refused << ${FLAG_BIT - PET_TYPES.indexOf(type)}) & ${services} <> ${services}`;
-
-/** SQL: the array of pet types that the offer at an index of SERVICE_KINDS takes. */
-export function takenTypesSql(index: string): string {
-  const lane = `(refused >> (${index} * ${LANE_BITS}))`;
-  const types = PET_TYPES.map(
-    (type, bit) => `case ${lane} & ${1 << bit} when 0 then '${type}' end`,
-  );
-  return `array_remove(array[${types.join()}], null)`;
-}

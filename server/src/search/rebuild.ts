@@ -1,4 +1,4 @@
-import { offerLimits, stayOfDays } from '@nearpaw/domain';
+import { PET_TYPES, SERVICE_KINDS, offerLimits, stayOfDays } from '@nearpaw/domain';
 import type { DayRange, PetKind, ServiceKind } from '@nearpaw/domain';
 import { and, eq, gt, sql, type Column, type SQL } from 'drizzle-orm';
 import type { Db } from '../db/database';
@@ -12,8 +12,10 @@ const BATCH_SIZE = 2000;
 
 type SearchRow = typeof searchRows.$inferSelect;
 
-interface OfferLimits {
+interface Offer {
   kind: ServiceKind;
+  priceCents: number;
+  currency: string;
   petTypes: PetKind[] | null;
   maxWeightKg: number | null;
 }
@@ -23,14 +25,17 @@ const listingFields = {
   lat: caregiverProfiles.lat,
   lng: caregiverProfiles.lng,
   timeZone: caregiverProfiles.timeZone,
+  areaLabel: caregiverProfiles.areaLabel,
+  photoUrl: sql<string | null>`${caregiverProfiles.photoUrls}[1]`,
   serviceRadiusKm: caregiverProfiles.serviceRadiusKm,
   petTypes: caregiverProfiles.petTypes,
   maxWeightKg: caregiverProfiles.maxWeightKg,
   ratingAvg: caregiverProfiles.ratingAvg,
   ratingCount: caregiverProfiles.ratingCount,
-  offers: sql<OfferLimits[] | null>`(
+  offers: sql<Offer[] | null>`(
     select json_agg(json_build_object(
-      'kind', o.kind, 'petTypes', o.pet_types, 'maxWeightKg', o.max_weight_kg))
+      'kind', o.kind, 'priceCents', o.price_cents, 'currency', o.currency,
+      'petTypes', o.pet_types, 'maxWeightKg', o.max_weight_kg))
     from service_offers o where o.caregiver_id = ${caregiverProfiles.userId})`,
   blocked: sql<DayRange[] | null>`(
     select json_agg(json_build_object('startDate', u.start_date, 'endDate', u.end_date))
@@ -40,6 +45,9 @@ const listingFields = {
     from bookings b where b.caregiver_id = ${caregiverProfiles.userId}
       and b.status in ('accepted', 'in_progress'))`,
 };
+
+const cheapestFirst = (a: Offer, b: Offer): number =>
+  a.priceCents - b.priceCents || SERVICE_KINDS.indexOf(a.kind) - SERVICE_KINDS.indexOf(b.kind);
 
 const isOneOf = (column: Column, ids: string[]): SQL =>
   sql`${column} = any(${sql.param(ids)}::uuid[])`;
@@ -77,6 +85,18 @@ async function deriveRows(tx: Db, ids: string[], now: Date): Promise<SearchRow[]
       ratingAvg: profile.ratingAvg,
       ratingCount: profile.ratingCount,
       ...packBusyTimes(busy, now),
+      card: {
+        lat: profile.lat,
+        lng: profile.lng,
+        photoUrl: profile.photoUrl,
+        areaLabel: profile.areaLabel,
+        timeZone: profile.timeZone,
+        offers: offers.sort(cheapestFirst).map((offer) => {
+          const { petTypes } = offerLimits(profile, offer);
+          const inOrder = PET_TYPES.filter((type) => petTypes.includes(type));
+          return [offer.kind, offer.priceCents, offer.currency, inOrder];
+        }),
+      },
     };
   });
 }

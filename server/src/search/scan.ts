@@ -14,8 +14,8 @@ export const STRIPS =
 
 /**
  * SQL: `columns` for each caregiver in a `strip` who is within both radii and passes `only`.
- * `offset 0` keeps the
- * planner to one index range per strip, and works each column out once however often it is used.
+ * `offset 0` keeps the planner to one index range per strip, and works each column out once however
+ * often it is used. The `case` keeps it from trying first the test that almost every row passes.
  */
 export const inReachSql = (
   columns: string,
@@ -25,7 +25,7 @@ export const inReachSql = (
   from search_rows listed
   where listed.band = strip.band and listed.lng between strip.west and strip.east
     and x * $x::float8 + y * $y::float8 + z * $z::float8 >= greatest(listed.reach, ${reach})
-    and ${only} and listed.id <> $searcherId::uuid
+    and case when ${only} then listed.id <> $searcherId::uuid end
   offset 0)`;
 
 /** SQL: the set of services for which the caregiver is free. */

@@ -1,8 +1,10 @@
+import type { GeoPoint, PetKind, ServiceKind } from '@nearpaw/domain';
 import {
   bigint,
   customType,
   doublePrecision,
   integer,
+  json,
   pgTable,
   real,
   smallint,
@@ -13,9 +15,18 @@ import { instantColumn } from './columns';
 
 const timesColumn = customType<{ data: string }>({ dataType: () => 'tstzmultirange' });
 
+/** What a result shows of a listing, kept here so that a page reads no profiles and no offers. */
+export interface Card extends GeoPoint {
+  photoUrl: string | null;
+  areaLabel: string;
+  timeZone: string;
+  /** Cheapest first. Of equal prices, the first in SERVICE_KINDS comes first. */
+  offers: [kind: ServiceKind, priceCents: number, currency: string, petTypes: PetKind[]][];
+}
+
 /**
  * One derived row per listed caregiver, written only by `search/rebuild.ts`. A hand-written
- * migration adds the index on (band, lng) that covers every column but `allBusy`.
+ * migration adds the index on (band, lng) that covers every column but `allBusy` and `card`.
  */
 export const searchRows = pgTable('search_rows', {
   id: uuid()
@@ -39,4 +50,5 @@ export const searchRows = pgTable('search_rows', {
   omittedUntil: instantColumn(),
   comingBusy: timesColumn(),
   allBusy: timesColumn(),
+  card: json().$type<Card>().notNull(),
 });
