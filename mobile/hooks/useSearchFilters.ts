@@ -1,6 +1,7 @@
 import { useNavigation, type NavigationProp } from '@react-navigation/native';
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { AppState } from 'react-native';
+import { useDebouncedCallback } from 'use-debounce';
 import type { TabRoutes } from '@/lib/routes';
 import { filterParams, filtersFromParams, withoutPastDates } from '@/lib/search';
 import type { SearchFilters, SearchLinkParams } from '@/lib/search';
@@ -8,6 +9,9 @@ import { keepLastSearch, readLastSearch } from '@/services/search';
 import { useAccountId } from './useSession';
 
 export type EditFilters = (edit: (filters: SearchFilters) => SearchFilters) => void;
+
+/** Long enough for the results to be drawn before the navigators are. */
+const MIRROR_AFTER_MS = 250;
 
 const opened = (params: SearchLinkParams): SearchFilters =>
   withoutPastDates(filtersFromParams(params), new Date());
@@ -29,6 +33,11 @@ export function useSearchFilters(
   );
   const mirrored = useRef(link);
 
+  const mirror = useDebouncedCallback((params: SearchLinkParams) => {
+    mirrored.current = params;
+    navigation.replaceParams(params);
+  }, MIRROR_AFTER_MS);
+
   const edit = useCallback<EditFilters>(
     (change) => setFilters((before) => before && withoutPastDates(change(before), new Date())),
     [],
@@ -47,10 +56,11 @@ export function useSearchFilters(
 
   useEffect(() => {
     if (!filters || !accountId) return;
-    mirrored.current = filterParams(filters);
-    navigation.replaceParams(mirrored.current);
-    void keepLastSearch(accountId, mirrored.current);
-  }, [filters, accountId, navigation]);
+    const params = filterParams(filters);
+    mirror(params);
+    void keepLastSearch(accountId, params);
+    return mirror.cancel;
+  }, [filters, accountId, mirror]);
 
   // The app can sleep through the first of the chosen days.
   useEffect(() => {

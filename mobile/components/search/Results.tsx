@@ -23,6 +23,8 @@ interface Props {
 
 const NO_HITS: SearchHit[] = [];
 const LEAST_MAP_HEIGHT = 320;
+// About one card: each one drawn off screen delays the answer to a tap.
+const DRAW_AHEAD = 120;
 // A new search is another list, so no row of the old one should be held in place.
 const FREE_POSITION = { disabled: true };
 const idOf = ({ id }: SearchHit): string => id;
@@ -90,6 +92,7 @@ export function Results({ filters, search, empty, children }: Props): ReactNode 
         }
         onEndReached={onMap ? undefined : search.loadMore}
         onEndReachedThreshold={1}
+        drawDistance={DRAW_AHEAD}
         refreshing={search.refreshing}
         onRefresh={search.refresh}
         maintainVisibleContentPosition={FREE_POSITION}

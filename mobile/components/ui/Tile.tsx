@@ -24,16 +24,17 @@ export function Tile({
   count,
   countOutdated,
   label,
-  spoken = count === undefined ? label : `${label}, ${count}`,
+  spoken,
   role = 'checkbox',
   style,
   ...tap
 }: Props): ReactElement {
   const { selected } = tap;
+  const said = spoken ?? (count === undefined ? label : `${label}, ${count}`);
   const ink = count === 0 ? 'muted' : 'text';
   const shown = count === 0 ? tones.neutral : tint;
   return (
-    <Tap {...tap} role={role} label={spoken} style={[styles.tile, selected && styles.on, style]}>
+    <Tap {...tap} role={role} label={said} style={[styles.tile, selected && styles.on, style]}>
       <View style={[styles.disc, { backgroundColor: selected ? palette.glass : shown.ground }]}>
         {picture ?? <Icon name={icon} color={selected ? palette.onBrand : shown.ink} />}
       </View>
