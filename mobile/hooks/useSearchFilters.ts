@@ -1,9 +1,8 @@
 import { useNavigation, type NavigationProp } from '@react-navigation/native';
-import { useCallback, useEffect, useRef, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { AppState } from 'react-native';
-import { useDebouncedCallback } from 'use-debounce';
 import type { TabRoutes } from '@/lib/routes';
-import { filterParams, filtersFromParams, withoutPastDates } from '@/lib/search';
+import { NO_FILTERS, filterParams, filtersFromParams, withoutPastDates } from '@/lib/search';
 import type { SearchFilters, SearchLinkParams } from '@/lib/search';
 import { keepLastSearch, readLastSearch } from '@/services/search';
 import { useAccountId } from './useSession';
@@ -19,6 +18,9 @@ const opened = (params: SearchLinkParams): SearchFilters =>
 const holdsSearch = (params: SearchLinkParams = {}): boolean =>
   Object.keys(filterParams(filtersFromParams(params))).length > 0;
 
+const mirrors = (link: SearchLinkParams | undefined, filters = NO_FILTERS): boolean =>
+  JSON.stringify(link ?? {}) === JSON.stringify(filterParams(filters));
+
 /**
  * The filters in use: those of the link if it has any, else the account's last ones, which take a
  * moment to read. They are state here and mirrored to the link, so a tap never waits on the router.
@@ -31,12 +33,12 @@ export function useSearchFilters(
   const [filters, setFilters] = useState(() =>
     link && holdsSearch(link) ? opened(link) : undefined,
   );
-  const mirrored = useRef(link);
 
-  const mirror = useDebouncedCallback((params: SearchLinkParams) => {
-    mirrored.current = params;
-    navigation.replaceParams(params);
-  }, MIRROR_AFTER_MS);
+  const [seenLink, setSeenLink] = useState(link);
+  if (link !== seenLink) {
+    setSeenLink(link);
+    if (link && holdsSearch(link) && !mirrors(link, filters)) setFilters(opened(link));
+  }
 
   const edit = useCallback<EditFilters>(
     (change) => setFilters((before) => before && withoutPastDates(change(before), new Date())),
@@ -49,18 +51,17 @@ export function useSearchFilters(
   }, [accountId]);
 
   useEffect(() => {
-    if (JSON.stringify(link ?? {}) === JSON.stringify(mirrored.current ?? {})) return;
-    if (link && holdsSearch(link)) setFilters(opened(link));
-    else navigation.replaceParams(mirrored.current);
-  }, [link, navigation]);
+    if (filters && accountId) void keepLastSearch(accountId, filterParams(filters));
+  }, [filters, accountId]);
 
   useEffect(() => {
-    if (!filters || !accountId) return;
-    const params = filterParams(filters);
-    mirror(params);
-    void keepLastSearch(accountId, params);
-    return mirror.cancel;
-  }, [filters, accountId, mirror]);
+    if (!filters || mirrors(link, filters)) return undefined;
+    const timer = setTimeout(
+      () => navigation.replaceParams(filterParams(filters)),
+      MIRROR_AFTER_MS,
+    );
+    return () => clearTimeout(timer);
+  }, [filters, link, navigation]);
 
   // The app can sleep through the first of the chosen days.
   useEffect(() => {

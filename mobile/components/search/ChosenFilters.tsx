@@ -4,8 +4,15 @@ import { DEFAULT_RADIUS_KM } from '@nearpaw/domain';
 import { Chip, Tap, Txt } from '@/components/ui';
 import { petIcon, space } from '@/constants';
 import type { EditFilters } from '@/hooks/useSearchFilters';
-import { animalGroupText, chosenVisits, clearedFilters, countOf, datesText } from '@/lib/search';
-import { editAnimalGroup, withoutDates } from '@/lib/search';
+import {
+  animalGroupText,
+  chosenVisits,
+  clearedFilters,
+  countOf,
+  datesText,
+  editAnimalGroup,
+  withoutDates,
+} from '@/lib/search';
 import type { HouseholdMember, SearchFilters } from '@/lib/search';
 import type { RefinePane } from './RefineSheet';
 import { SideScroll } from './SideScroll';

@@ -1,6 +1,13 @@
 import { useState, type ReactNode } from 'react';
-import { MAX_STAY_DAYS, MAX_VISITS, SERVICES, UNIT_NOUN } from '@nearpaw/domain';
-import { countUnits, shiftDay, stayForDates } from '@nearpaw/domain';
+import {
+  MAX_STAY_DAYS,
+  MAX_VISITS,
+  SERVICES,
+  UNIT_NOUN,
+  countUnits,
+  shiftDay,
+  stayForDates,
+} from '@nearpaw/domain';
 import { Banner, Card, DayRangeCalendar, Stepper, Txt, type DaySpan } from '@/components/ui';
 import type { EditFilters } from '@/hooks/useSearchFilters';
 import { countOf, datesText, isPerVisit, todayAt } from '@/lib/search';

@@ -1,6 +1,14 @@
 import fc from 'fast-check';
-import { MAX_HOUSEHOLD, MAX_STAY_DAYS, MAX_VISITS, PET_TYPES } from '@nearpaw/domain';
-import { SEARCH_SORTS, SERVICE_KINDS, searchQuery, shiftDay } from '@nearpaw/domain';
+import {
+  MAX_HOUSEHOLD,
+  MAX_STAY_DAYS,
+  MAX_VISITS,
+  PET_TYPES,
+  SEARCH_SORTS,
+  SERVICE_KINDS,
+  searchQuery,
+  shiftDay,
+} from '@nearpaw/domain';
 import { NO_FILTERS, RESULT_VIEWS, spotOf, withoutPastDates, type SearchFilters } from './filters';
 import { householdOf } from './household';
 import { filterParams, filtersFromParams, type SearchLinkParams } from './link';
