@@ -4,6 +4,9 @@ import { ROOT, runProgram } from './processes';
 
 const APP_DIR = join(ROOT, 'mobile');
 
+/** Hermes ships none for Linux on Arm. */
+export const HAS_HERMES_COMPILER = process.platform !== 'linux' || process.arch === 'x64';
+
 /** Exports the app's release bundles, which needs no native SDK and no network. */
 export async function expoExport(
   platforms: ('web' | 'ios' | 'android')[],
@@ -12,8 +15,7 @@ export async function expoExport(
   const cli = createRequire(join(APP_DIR, 'package.json')).resolve('expo/bin/cli');
   const args = [cli, 'export', '--output-dir', outputDir];
   args.push(...platforms.flatMap((platform) => ['--platform', platform]));
-  // Hermes ships no compiler for Linux on Arm.
-  if (process.platform === 'linux' && process.arch !== 'x64') args.push('--no-bytecode');
+  if (!HAS_HERMES_COMPILER) args.push('--no-bytecode');
   const { status } = await runProgram(process.execPath, args, {
     cwd: APP_DIR,
     env: { NODE_ENV: 'production', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
