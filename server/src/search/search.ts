@@ -1,4 +1,4 @@
-import { SERVICES, idField, quoteStay, stayForDates } from '@nearpaw/domain';
+import { SERVICES, idField, priceUnits, quoteStay, stayForDates } from '@nearpaw/domain';
 import type { Quote, SearchHit, SearchQuery, SearchResults, SearchSort } from '@nearpaw/domain';
 import { z } from 'zod';
 import type { Context } from '../context';
@@ -40,10 +40,16 @@ function quoterFor(
   now: Date,
 ): Quoter {
   const stay = service && stays?.[SERVICES[service].unit === 'per_night' ? 'nights' : 'days'];
+  // Reading a wall clock is slow, and all results in one zone come to the same number of units.
+  const unitsByZone = new Map<string, number>();
   return (rate, timeZone) => {
     if (!stay || pet.length === 0) return undefined;
+    const units = unitsByZone.get(timeZone);
+    if (units !== undefined) return priceUnits(rate, units, pet.length);
     const quote = quoteStay({ rate, stay, timeZone, petCount: pet.length, visits, now });
-    return quote.ok ? quote.value : undefined;
+    if (!quote.ok) return undefined;
+    unitsByZone.set(timeZone, quote.value.units);
+    return quote.value;
   };
 }
 
