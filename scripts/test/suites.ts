@@ -38,5 +38,6 @@ export const SUITES = {
     needs: [...SERVER, 'web'],
     obstacle: findChromium() ? undefined : NO_CHROMIUM,
   },
+  bench: { folder: 'bench', args: VITEST, needs: [] },
   bundles: { folder: '.', args: [...WITH_TSX, 'scripts/test/phoneBundles.ts'], needs: [] },
 } satisfies Record<string, Suite>;
