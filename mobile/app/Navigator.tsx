@@ -38,6 +38,16 @@ export function Navigator(): ReactElement {
           options={{ title: 'Caregiver' }}
         />
         <Stack.Screen
+          name="BookingRequest"
+          component={laterScreen('BookingRequestScreen')}
+          options={{ title: 'Booking request' }}
+        />
+        <Stack.Screen
+          name="Booking"
+          component={laterScreen('BookingScreen')}
+          options={{ title: 'Booking' }}
+        />
+        <Stack.Screen
           name="AddPet"
           component={laterScreen('AddPetScreen')}
           options={{ title: 'Add a pet' }}

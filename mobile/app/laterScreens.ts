@@ -1,6 +1,8 @@
 // Screens that the first search doesn't need. They share one chunk on the web, since Metro moves
 // whatever two chunks have in common into the first load.
 export { AddPetScreen } from './AddPetScreen';
+export { BookingRequestScreen } from './BookingRequestScreen';
+export { BookingScreen } from './BookingScreen';
 export { CaregiverScreen } from './CaregiverScreen';
 export { EditPetScreen } from './EditPetScreen';
 export { AccountScreen } from './tabs/AccountScreen';

@@ -25,6 +25,8 @@ const addresses: LinkingOptions<StackRoutes> = {
         },
       },
       Caregiver: 'caregivers/:id',
+      BookingRequest: 'caregivers/:id/book',
+      Booking: 'bookings/:id',
       AddPet: 'pets/new',
       EditPet: 'pets/:id',
     },

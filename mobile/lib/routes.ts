@@ -25,7 +25,10 @@ export type StackRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   /** The other params carry the search over. */
   Caregiver: { id: string } & LinkParams;
-  AddPet: undefined;
+  BookingRequest: { id: string } & LinkParams;
+  Booking: { id: string };
+  /** `animals` fills in a searched animal's type and weight. */
+  AddPet: LinkParams | undefined;
   EditPet: { id: string };
 };
 

@@ -1,15 +1,6 @@
 import type { ReactElement } from 'react';
-import { TabHeader } from '@/components/shell';
-import { Notice, Screen } from '@/components/ui';
+import { BookingList } from '@/components/bookings';
 
 export function BookingsScreen(): ReactElement {
-  return (
-    <Screen header={<TabHeader title="Bookings" />}>
-      <Notice
-        icon="calendar-check-outline"
-        title="No bookings yet"
-        message="Requests and upcoming care will show here."
-      />
-    </Screen>
-  );
+  return <BookingList />;
 }

@@ -7,10 +7,10 @@ import {
   BoneRows,
   Card,
   GradientHeader,
-  GroupHeading,
   Notice,
   QueryView,
   Screen,
+  Section,
   Txt,
 } from '@/components/ui';
 import { radius, space } from '@/constants';
@@ -86,15 +86,6 @@ function Sections({ caregiver, need }: { caregiver: PublicCaregiver; need: CareN
   );
 }
 
-function Section({ title, children }: { title: string; children: ReactNode }): ReactElement {
-  return (
-    <View style={styles.section}>
-      <GroupHeading>{title}</GroupHeading>
-      {children}
-    </View>
-  );
-}
-
 function ProfileBones(): ReactElement {
   return (
     <View style={styles.bones}>
@@ -106,6 +97,5 @@ function ProfileBones(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  section: { gap: space.sm, marginTop: space.xs },
   bones: { gap: space.md },
 });

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { z } from 'zod';
-import { petInput, type SavedPet } from '@nearpaw/domain';
+import { petInput, type Animal, type SavedPet } from '@nearpaw/domain';
 import { useDiscardGuard } from '@/components/shell';
 import { Banner, Button, Card, Field, GradientHeader, Screen, useConfirm } from '@/components/ui';
 import { space } from '@/constants';
@@ -13,16 +13,16 @@ const typedPet = petInput.extend({
   birthYear: z.preprocess((text: string) => text.trim() || null, petInput.shape.birthYear),
 });
 
-/** Edits this pet, or adds one. */
-export function PetForm({ pet }: { pet?: SavedPet }): ReactElement {
+/** Edits this pet, or adds one, which may start from an animal that was searched for. */
+export function PetForm({ pet, searched }: { pet?: SavedPet; searched?: Animal }): ReactElement {
   const navigation = useNavigation();
   const confirm = useConfirm();
   const save = useSavePet(pet?.id);
   const remove = useRemovePet();
   const form = useForm(typedPet, {
     name: pet?.name ?? '',
-    type: pet?.type ?? 'dog',
-    weightKg: String(pet?.weightKg ?? ''),
+    type: (pet ?? searched)?.type ?? 'dog',
+    weightKg: String((pet ?? searched)?.weightKg ?? ''),
     birthYear: String(pet?.birthYear ?? ''),
     careNotes: pet?.careNotes ?? '',
   });

@@ -21,6 +21,7 @@ export { Photo } from './Photo';
 export { QueryView } from './QueryView';
 export { RoundButton } from './RoundButton';
 export { Screen } from './Screen';
+export { Section } from './Section';
 export { Segments } from './Segments';
 export { Sheet } from './Sheet';
 export { Stars } from './Stars';

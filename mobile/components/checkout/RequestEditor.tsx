@@ -1,0 +1,103 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import type { ReactElement, ReactNode } from 'react';
+import { MAX_VISITS, moneyText } from '@nearpaw/domain';
+import { useDiscardGuard } from '@/components/shell';
+import { Banner, Button, Card, Field, Screen, Section, Stepper } from '@/components/ui';
+import { space } from '@/constants';
+import { useCheckout } from '@/hooks/useCheckout';
+import { useRequestForm, type RequestSetting } from '@/hooks/useRequestForm';
+import { cancellationTerms } from '@/lib/booking';
+import { PaymentSheet, UNSETTLED } from './PaymentSheet';
+import { PetChoices } from './PetChoices';
+import { PriceBreakdown } from './PriceBreakdown';
+import { ServiceChoices } from './ServiceChoices';
+import { StayFields } from './StayFields';
+
+interface Props {
+  header: ReactNode;
+  setting: RequestSetting;
+}
+
+export function RequestEditor({ header, setting }: Props): ReactElement {
+  const { caregiver, pets } = setting;
+  const navigation = useNavigation();
+  const form = useRequestForm(setting);
+  const { offer, stay, quote, chosenPets, errors, now } = form;
+  const release = useDiscardGuard(form.note.trim() !== '');
+  const flow = useCheckout(caregiver.id, ({ id }) => {
+    release();
+    navigation.dispatch(StackActions.replace('Booking', { id }));
+  });
+  const problem = form.obstacle ?? flow.draftError?.message;
+  const total = quote && chosenPets.length > 0 && moneyText(quote.totalCents, quote.currency);
+
+  const footer =
+    flow.checkout?.unsettledMethod && !flow.sheetOpen ? (
+      <>
+        <Banner kind="warning" {...UNSETTLED} />
+        <Button label="Back to your payment" onPress={flow.resume} />
+      </>
+    ) : (
+      <>
+        {problem && <Banner kind="error" message={problem} />}
+        <Button
+          label={total ? `Continue · ${total}` : 'Continue'}
+          hint="Opens the payment"
+          busy={flow.drafting}
+          onPress={() => form.submit((wish) => flow.begin(wish, offer.kind))}
+        />
+      </>
+    );
+
+  return (
+    <Screen header={header} footer={footer}>
+      <Section title="Service">
+        <ServiceChoices offers={caregiver.offers} chosen={offer} onChoose={form.chooseOffer} />
+      </Section>
+      <Section title="Pets">
+        <PetChoices pets={pets} form={form} />
+      </Section>
+      <Section title="When">
+        <Card style={{ gap: space.md }}>
+          <StayFields
+            value={form.wall}
+            onChange={form.setWall}
+            unit={offer.unit}
+            timeZone={caregiver.timeZone}
+            {...{ errors, now }}
+          />
+          {quote && offer.unit === 'per_visit' && (
+            <Stepper
+              label="Visits in all"
+              value={quote.units}
+              min={1}
+              max={MAX_VISITS}
+              onChange={form.setVisits}
+            />
+          )}
+        </Card>
+      </Section>
+      <Card>
+        <Field
+          label="Note (optional)"
+          placeholder={`Anything that ${caregiver.displayName} should know`}
+          multiline
+          value={form.note}
+          error={errors.note}
+          onChangeText={form.setNote}
+        />
+      </Card>
+      {stay && quote && (
+        <Section title="Price">
+          <PriceBreakdown
+            quote={quote}
+            unit={offer.unit}
+            petCount={Math.max(1, chosenPets.length)}
+            footnote={cancellationTerms(stay.startAt, now)}
+          />
+        </Section>
+      )}
+      {flow.checkout && <PaymentSheet caregiver={caregiver} checkout={flow.checkout} flow={flow} />}
+    </Screen>
+  );
+}

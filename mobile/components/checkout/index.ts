@@ -1,0 +1,3 @@
+export { BookButton } from './BookButton';
+export { PriceBreakdown } from './PriceBreakdown';
+export { RequestView } from './RequestView';

@@ -1,0 +1,4 @@
+export * from './checkout';
+export * from './petChoice';
+export * from './wallStay';
+export * from './wording';

@@ -1,0 +1,28 @@
+import type { Booking, BookingSummary, BookingTab, Page, Role } from '@nearpaw/domain';
+import { api } from '@/lib/api';
+import type { BookingWish, Draft } from '@/lib/booking';
+
+const pathOf = (id: string): string => `/bookings/${encodeURIComponent(id)}`;
+
+export const makeDraft = (wish: BookingWish): Promise<Draft> => api.post('/bookings', wish);
+
+/** Safe to repeat: a draft is only ever authorised once. */
+export const payDraft = (id: string, paymentMethod: string): Promise<Booking> =>
+  api.post(`${pathOf(id)}/payment`, { paymentMethod });
+
+export const readBooking = (id: string, signal?: AbortSignal): Promise<Booking> =>
+  api.get(pathOf(id), { signal });
+
+export function readBookings(
+  role: Role,
+  tab: BookingTab,
+  cursor: string | null,
+  signal: AbortSignal,
+): Promise<Page<BookingSummary>> {
+  const after = cursor ? `&cursor=${encodeURIComponent(cursor)}` : '';
+  return api.get(`/bookings?role=${role}&tab=${tab}${after}`, { signal });
+}
+
+/** `step` is the path below the booking's own, such as `accept`. */
+export const moveBooking = (id: string, step: string): Promise<Booking> =>
+  api.post(`${pathOf(id)}/${step}`);
