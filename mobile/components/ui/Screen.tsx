@@ -1,5 +1,5 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { use, type ReactElement, type ReactNode } from 'react';
+import { use, type ReactElement, type ReactNode, type Ref } from 'react';
 import {
   KeyboardAvoidingView,
   RefreshControl,
@@ -19,6 +19,7 @@ interface Props {
   footer?: ReactNode;
   /** False for content that scrolls by itself, such as a list; it then gets no padding. */
   scroll?: boolean;
+  scrollRef?: Ref<ScrollView>;
   onRefresh?: () => void;
   refreshing?: boolean;
   contentStyle?: StyleProp<ViewStyle>;
@@ -29,6 +30,7 @@ export function Screen({
   header,
   footer,
   scroll = true,
+  scrollRef,
   onRefresh,
   refreshing = false,
   contentStyle,
@@ -45,6 +47,7 @@ export function Screen({
       {header}
       {scroll ? (
         <ScrollView
+          ref={scrollRef}
           keyboardShouldPersistTaps="handled"
           refreshControl={
             onRefresh && <RefreshControl {...{ refreshing, onRefresh }} tintColor={palette.brand} />

@@ -1,0 +1,2 @@
+export * from './checkDraft';
+export * from './draft';
