@@ -3,7 +3,10 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Txt } from '@/components/ui';
 import { space } from '@/constants';
+import { laterChunk } from '@/lib/laterChunk';
 import type { MapScene } from './scene';
+
+const chunk = laterChunk(() => import('./LeafletMap'));
 
 /**
  * Leaflet stays out of the first download. Unlike `React.lazy`, a query tries again when the
@@ -12,7 +15,8 @@ import type { MapScene } from './scene';
 export function MapSurface(scene: MapScene): ReactNode {
   const { data: leaflet, isError } = useQuery({
     queryKey: ['leaflet'],
-    queryFn: () => import('./LeafletMap'),
+    queryFn: chunk.load,
+    initialData: chunk.loaded,
     staleTime: Infinity,
     gcTime: Infinity,
     structuralSharing: false,

@@ -1,9 +1,8 @@
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { SERVICES, UNIT_NOUN, moneyText, type SearchHit } from '@nearpaw/domain';
+import { SERVICES, UNIT_NOUN, moneyText, thumbnailUrl, type SearchHit } from '@nearpaw/domain';
 import { Icon, Photo, Tap, Txt } from '@/components/ui';
 import { palette, petIcon, radius, shadow, space } from '@/constants';
-import { serverUrl } from '@/lib/api';
 import { distanceText, hitSpeech } from '@/lib/search';
 
 export const HIT_PHOTO_SIZE = 92;
@@ -50,7 +49,7 @@ export const HitCard = memo(function HitCard({ hit, serviceChosen, onOpen }: Pro
       style={styles.card}
     >
       <View>
-        <Photo uri={hit.photoUrl && serverUrl(hit.photoUrl)} style={styles.photo} />
+        <Photo uri={hit.photoUrl && thumbnailUrl(hit.photoUrl)} style={styles.photo} />
         {hit.sample && (
           <Txt variant="tiny" color="muted" maxFontSizeMultiplier={1.4} style={styles.sample}>
             Sample

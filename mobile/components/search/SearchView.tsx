@@ -2,6 +2,7 @@ import { useRef, useState, type ReactNode } from 'react';
 import type { PlaceFieldHandle } from '@/components/places';
 import { Screen } from '@/components/ui';
 import { useCaregiverSearch } from '@/hooks/useCaregiverSearch';
+import { usePrefetch } from '@/hooks/usePrefetch';
 import { useSavedPets } from '@/hooks/useSavedPets';
 import type { EditFilters } from '@/hooks/useSearchFilters';
 import { householdOf, queryOf, withPlace, type SearchFilters } from '@/lib/search';
@@ -35,6 +36,7 @@ export function SearchView({ filters, edit }: Props): ReactNode {
   const { outdated } = search;
   const findings = query ? search.findings : undefined;
   const error = awaitsPets ? petsError : search.error;
+  usePrefetch(findings !== undefined);
 
   const refresh = (): void => {
     void refetchPets();

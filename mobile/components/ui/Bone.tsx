@@ -1,6 +1,5 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import {
-  Animated,
   StyleSheet,
   View,
   type DimensionValue,
@@ -9,7 +8,7 @@ import {
 } from 'react-native';
 import { palette, radius, space } from '@/constants';
 import { Card } from './Card';
-import { NATIVE_DRIVER, useStillness } from './motion';
+import { Pulse } from './Pulse';
 
 interface Props {
   width?: DimensionValue;
@@ -25,27 +24,9 @@ export function Bone({
   rounding = radius.sm,
   style,
 }: Props): ReactElement {
-  const [opacity] = useState(() => new Animated.Value(1));
-  const still = useStillness();
-  useEffect(() => {
-    if (still) return undefined;
-    const fade = (toValue: number): Animated.CompositeAnimation =>
-      Animated.timing(opacity, {
-        toValue,
-        duration: 700,
-        isInteraction: false,
-        useNativeDriver: NATIVE_DRIVER,
-      });
-    const pulse = Animated.loop(Animated.sequence([fade(0.45), fade(1)]));
-    pulse.start();
-    return () => pulse.stop();
-  }, [opacity, still]);
   return (
-    <Animated.View
-      style={[
-        { width, height, opacity, borderRadius: rounding, backgroundColor: palette.line },
-        style,
-      ]}
+    <Pulse
+      style={[{ width, height, borderRadius: rounding, backgroundColor: palette.line }, style]}
     />
   );
 }

@@ -1,10 +1,8 @@
 import { ImpactFeedbackStyle, impactAsync } from 'expo-haptics';
-import { useState, type ReactElement, type ReactNode } from 'react';
-import { Animated, Platform, Pressable, type StyleProp, type ViewStyle } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { Platform, type StyleProp, type ViewStyle } from 'react-native';
 import { TOUCH_TARGET } from '@/constants';
-import { NATIVE_DRIVER, useStillness } from './motion';
-
-const SpringPressable = Animated.createAnimatedComponent(Pressable);
+import { SinkingPressable } from './SinkingPressable';
 
 export interface TapProps {
   /** What a screen reader says. */
@@ -57,14 +55,7 @@ export function Tap({
   style,
   children,
 }: TapProps): ReactElement {
-  const [depth] = useState(() => new Animated.Value(0));
-  const still = useStillness();
   const inert = Boolean(disabled || busy);
-
-  const springTo = (toValue: number): void =>
-    Animated.spring(depth, { toValue, speed: 40, useNativeDriver: NATIVE_DRIVER }).start();
-  const down = (to: number): Animated.AnimatedInterpolation<number> =>
-    depth.interpolate({ inputRange: [0, 1], outputRange: [1, to] });
 
   const press = (): void => {
     if (inert) return;
@@ -73,7 +64,7 @@ export function Tap({
   };
 
   return (
-    <SpringPressable
+    <SinkingPressable
       role={role}
       aria-label={label}
       aria-expanded={expanded}
@@ -84,16 +75,13 @@ export function Tap({
       disabled={inert}
       testID={testID}
       onPress={press}
-      onPressIn={() => springTo(1)}
-      onPressOut={() => springTo(0)}
       style={[
         { minWidth: TOUCH_TARGET, minHeight: TOUCH_TARGET },
         style,
-        still ? { opacity: down(0.7) } : { transform: [{ scale: down(0.96) }] },
         disabled && { opacity: 0.5 },
       ]}
     >
       {children}
-    </SpringPressable>
+    </SinkingPressable>
   );
 }

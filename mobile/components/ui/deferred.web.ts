@@ -1,11 +1,6 @@
-import { lazy } from 'react';
+import { laterChunk } from '@/lib/laterChunk';
 
-const PREFETCH_AFTER_MS = 3000;
+const heavyParts = laterChunk(() => import('./heavyParts'));
 
-const load = () => import('./heavyParts');
-
-export const SheetPanel = lazy(async () => ({ default: (await load()).SheetPanel }));
-export const MonthGrid = lazy(async () => ({ default: (await load()).MonthGrid }));
-
-// A failed prefetch costs nothing: opening a sheet asks again.
-setTimeout(() => load().catch(() => undefined), PREFETCH_AFTER_MS);
+export const SheetPanel = heavyParts.part((parts) => parts.SheetPanel);
+export const MonthGrid = heavyParts.part((parts) => parts.MonthGrid);

@@ -3,6 +3,9 @@ import { AccessibilityInfo, Platform } from 'react-native';
 
 export const NATIVE_DRIVER = Platform.OS !== 'web';
 
+export const PRESSED = { scale: 0.96, opacity: 0.7 };
+export const PULSE = { opacity: 0.45, ms: 700 };
+
 let still = false;
 const watchers = new Set<() => void>();
 

@@ -1,0 +1,32 @@
+import { useState, type ReactElement } from 'react';
+import { Animated, Pressable } from 'react-native';
+import type { PressableProps, StyleProp, ViewStyle } from 'react-native';
+import { PRESSED, useStillness } from './motion';
+
+const SpringPressable = Animated.createAnimatedComponent(Pressable);
+
+export type SinkingProps = Omit<PressableProps, 'style'> & { style: StyleProp<ViewStyle> };
+
+/** Sinks under the finger, or fades where the user wants less motion. */
+export function SinkingPressable({ style, ...pressable }: SinkingProps): ReactElement {
+  const [depth] = useState(() => new Animated.Value(0));
+  const still = useStillness();
+  const springTo = (toValue: number): void =>
+    Animated.spring(depth, { toValue, speed: 40, useNativeDriver: true }).start();
+  const down = (to: number): Animated.AnimatedInterpolation<number> =>
+    depth.interpolate({ inputRange: [0, 1], outputRange: [1, to] });
+
+  return (
+    <SpringPressable
+      {...pressable}
+      onPressIn={() => springTo(1)}
+      onPressOut={() => springTo(0)}
+      style={[
+        still
+          ? { opacity: down(PRESSED.opacity) }
+          : { transform: [{ scale: down(PRESSED.scale) }] },
+        style,
+      ]}
+    />
+  );
+}
