@@ -29,7 +29,8 @@ export interface CheckoutFlow {
   pay: (paymentMethod: string) => void;
   drafting: boolean;
   paying: boolean;
-  draftError: Error | null;
+  /** Why this very wish could not be drafted. */
+  draftErrorFor: (wish?: BookingWish) => Error | null;
   payError: Error | null;
 }
 
@@ -110,7 +111,8 @@ export function useCheckout(caregiverId: string, onPaid: (booking: Booking) => v
     },
     drafting: drafting.isPending || kept.isPending,
     paying: payment.isPending,
-    draftError: drafting.error,
+    draftErrorFor: (wish) =>
+      JSON.stringify(wish) === JSON.stringify(drafting.variables?.wish) ? drafting.error : null,
     payError: payment.error,
   };
 }

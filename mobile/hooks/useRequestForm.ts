@@ -37,7 +37,9 @@ export interface RequestForm {
   setWall: (wall: WallStay) => void;
   setVisits: (visits: number) => void;
   setNote: (note: string) => void;
-  submit: (onValid: (wish: BookingWish) => void) => void;
+  /** Set while nothing is wrong. */
+  wish?: BookingWish;
+  showProblems: () => void;
 }
 
 /** The Booking Request's values, starting from the search, with the price that they come to. */
@@ -79,6 +81,10 @@ export function useRequestForm(setting: RequestSetting): RequestForm {
     note: noteError,
   };
   const problem = Object.values(problems).find(Boolean);
+  const stay = priced?.stay;
+  const times = stay && { startAt: stay.startAt.toISOString(), endAt: stay.endAt.toISOString() };
+  const wish =
+    times && !problem ? { serviceOfferId: offer.id, petIds, ...times, visits, note } : undefined;
 
   return {
     now,
@@ -87,7 +93,7 @@ export function useRequestForm(setting: RequestSetting): RequestForm {
     unsaved: suggested.unsaved,
     wall,
     note,
-    stay: priced?.stay,
+    stay,
     quote: priced?.quote,
     // What is merely missing is no error until the owner tries to go on.
     errors: submitted ? problems : { ...priced?.errors, pets: misfit, note: noteError },
@@ -108,12 +114,7 @@ export function useRequestForm(setting: RequestSetting): RequestForm {
     },
     setVisits,
     setNote,
-    submit: (onValid) => {
-      setSubmitted(true);
-      if (problem || !priced?.stay) return;
-      const startAt = priced.stay.startAt.toISOString();
-      const endAt = priced.stay.endAt.toISOString();
-      onValid({ serviceOfferId: offer.id, petIds, startAt, endAt, visits, note });
-    },
+    wish,
+    showProblems: () => setSubmitted(true),
   };
 }

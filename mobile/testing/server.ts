@@ -35,17 +35,24 @@ let intercepted: jest.SpyInstance | undefined;
 afterEach(() => intercepted?.mockRestore());
 
 /** Answers the app's next request that starts like `'POST /pets'` in the server's place. */
-export function interceptOnce(request: string, answer: (init: RequestInit) => Promise<Response>) {
+export function interceptOnce(
+  request: string,
+  answer: (init: RequestInit, url: string) => Promise<Response>,
+) {
   const spy = jest.spyOn(globalThis, 'fetch').mockImplementation((url, init = {}) => {
     const line = `${init.method} ${String(url).replace(process.env.NEARPAW_API_URL!, '')}`;
     if (!line.startsWith(request)) return realFetch(url, init);
     spy.mockRestore();
-    return answer(init);
+    return answer(init, String(url));
   });
   intercepted = spy;
 }
 
 export const noConnection = () => Promise.reject(new TypeError('Network request failed'));
+
+/** The request takes effect, but the app never hears of it. */
+export const lostReply = (init: RequestInit, url: string) =>
+  realFetch(url, init).then(noConnection);
 
 export const noAnswer = ({ signal }: RequestInit) =>
   new Promise<never>((_, fail) => signal!.addEventListener('abort', () => fail(signal!.reason)));

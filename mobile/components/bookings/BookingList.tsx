@@ -65,6 +65,7 @@ export function BookingList(): ReactElement {
       />
       <FlashList
         key={tab}
+        testID="bookings"
         data={list.data}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => <BookingCard booking={item} />}

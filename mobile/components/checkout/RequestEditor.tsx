@@ -22,13 +22,13 @@ export function RequestEditor({ header, setting }: Props): ReactElement {
   const { caregiver, pets } = setting;
   const navigation = useNavigation();
   const form = useRequestForm(setting);
-  const { offer, stay, quote, chosenPets, errors, now } = form;
+  const { offer, stay, quote, chosenPets, errors, now, wish } = form;
   const release = useDiscardGuard(form.note.trim() !== '');
   const flow = useCheckout(caregiver.id, ({ id }) => {
     release();
     navigation.dispatch(StackActions.replace('Booking', { id }));
   });
-  const problem = form.obstacle ?? flow.draftError?.message;
+  const problem = form.obstacle ?? flow.draftErrorFor(wish)?.message;
   const total = quote && chosenPets.length > 0 && moneyText(quote.totalCents, quote.currency);
 
   const footer =
@@ -44,7 +44,7 @@ export function RequestEditor({ header, setting }: Props): ReactElement {
           label={total ? `Continue · ${total}` : 'Continue'}
           hint="Opens the payment"
           busy={flow.drafting}
-          onPress={() => form.submit((wish) => flow.begin(wish, offer.kind))}
+          onPress={() => (wish ? flow.begin(wish, offer.kind) : form.showProblems())}
         />
       </>
     );

@@ -12,6 +12,8 @@ interface Props {
   onChoose: (offer: PublicOffer) => void;
 }
 
+const ONE_ROW = 4;
+
 const rateText = ({ priceCents, currency, unit }: PublicOffer): string =>
   `${moneyText(priceCents, currency)} per pet, per ${UNIT_NOUN[unit]}`;
 
@@ -28,7 +30,7 @@ export function ServiceChoices({ offers, chosen, onChoose }: Props): ReactElemen
             spoken={`${SERVICES[offer.kind].label}, ${rateText(offer)}`}
             selected={offer === chosen}
             onPress={() => onChoose(offer)}
-            style={styles.tile}
+            style={[styles.tile, offers.length > ONE_ROW && styles.third]}
           />
         ))}
       </View>
@@ -41,5 +43,6 @@ export function ServiceChoices({ offers, chosen, onChoose }: Props): ReactElemen
 
 const styles = StyleSheet.create({
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
-  tile: { flexGrow: 1, maxWidth: 120 },
+  tile: { flexGrow: 1 },
+  third: { flexGrow: 0, minWidth: '31.5%' },
 });

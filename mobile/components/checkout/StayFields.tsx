@@ -32,6 +32,7 @@ const EDGE_WORDS = { start: 'Start', end: 'End' };
 export function StayFields({ value, onChange, errors, unit, timeZone, now }: Props): ReactElement {
   const [sheet, setSheet] = useState<'days' | 'time'>();
   const [timed, setTimed] = useState<StayEdge>('start');
+  const [firstDay, setFirstDay] = useState<string>();
   const close = (): void => setSheet(undefined);
   const zone = foreignZoneText(
     timeZone,
@@ -55,7 +56,10 @@ export function StayFields({ value, onChange, errors, unit, timeZone, now }: Pro
               text={value ? weekdayText(value[edge].day) : 'Choose a day'}
               wrong={Boolean(errors[edge])}
               share={4}
-              onPress={() => setSheet('days')}
+              onPress={() => {
+                setFirstDay(edge === 'end' ? value?.start.day : undefined);
+                setSheet('days');
+              }}
             />
             {value && (
               <Slot
@@ -85,6 +89,8 @@ export function StayFields({ value, onChange, errors, unit, timeZone, now }: Pro
         open={sheet === 'days'}
         onClose={close}
         value={value && daysOf(value)}
+        firstDay={firstDay}
+        onFirstDay={setFirstDay}
         today={wallReading(now, timeZone).day}
         onChange={chooseDays}
       />
