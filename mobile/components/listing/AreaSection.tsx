@@ -1,14 +1,26 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { MAX_RADIUS_KM, MIN_RADIUS_KM } from '@nearpaw/domain';
 import { PinMap } from '@/components/map';
 import { PlaceField } from '@/components/places';
-import { Banner, Card, GroupHeading, Stepper, Txt } from '@/components/ui';
+import { Banner, Button, Card, GroupHeading, Segments, Stepper, Txt } from '@/components/ui';
 import { space } from '@/constants';
 import type { ListingForm } from '@/hooks/useListingForm';
 import { Anchor } from './anchors';
 
-export function AreaSection({ form }: { form: ListingForm }): ReactElement {
+const RADII = ['3', '5', '10', '25', '50'].map((value) => ({ value, label: `${value} km` }));
+
+interface Props {
+  form: ListingForm;
+  /** True once a save was stopped by text that is not a place yet. */
+  unchosen: boolean;
+  onTyping: (typing: boolean) => void;
+}
+
+export function AreaSection({ form, unchosen, onTyping }: Props): ReactElement {
   const { area, serviceRadiusKm } = form.values;
+  // Closed at first, or a thumb that only meant to scroll would move a saved pin.
+  const [mapOpen, setMapOpen] = useState(false);
+  const setRadius = (km: number | string): void => form.edit({ serviceRadiusKm: Number(km) });
   return (
     <Anchor name="area">
       <GroupHeading>Service area</GroupHeading>
@@ -16,12 +28,23 @@ export function AreaSection({ form }: { form: ListingForm }): ReactElement {
         <PlaceField
           label="Where you’re based"
           value={area && (area.label ?? area.name ?? form.nearby?.label ?? 'Your pin')}
-          error={form.errors.area}
-          onChange={({ lat, lng, name, label }) =>
-            form.edit({ area: { point: { lat, lng }, name, label } })
-          }
+          error={unchosen ? 'Choose a place from the list, or clear this text.' : form.errors.area}
+          onTyping={onTyping}
+          onChange={({ lat, lng, name, label }) => {
+            form.edit({ area: { point: { lat, lng }, name, label } });
+            setMapOpen(true);
+          }}
         />
-        {area && (
+        {area && !mapOpen && (
+          <Button
+            compact
+            variant="secondary"
+            icon="map-marker-radius-outline"
+            label="Move the pin"
+            onPress={() => setMapOpen(true)}
+          />
+        )}
+        {area && mapOpen && (
           <>
             <PinMap
               point={area.point}
@@ -37,12 +60,18 @@ export function AreaSection({ form }: { form: ListingForm }): ReactElement {
         <Stepper
           label="Radius"
           unit="km"
-          value={serviceRadiusKm}
           min={MIN_RADIUS_KM}
           max={MAX_RADIUS_KM}
-          onChange={(km) => form.edit({ serviceRadiusKm: km })}
+          value={serviceRadiusKm}
+          onChange={setRadius}
         />
-        <Banner message="Owners see only your approximate area, rounded to about 500 m. Your address is never saved." />
+        <Segments
+          label="Usual radii"
+          options={RADII}
+          value={String(serviceRadiusKm)}
+          onChange={setRadius}
+        />
+        <Banner message="Owners see only your approximate area, to about 500 m, and never your address." />
       </Card>
     </Anchor>
   );

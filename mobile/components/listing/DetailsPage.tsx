@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import type { Listing, ListingGap } from '@nearpaw/domain';
 import { Banner, Button, Screen, useConfirm, useToasts } from '@/components/ui';
@@ -27,12 +27,18 @@ export function DetailsPage({ header, listing, form, children }: Props): ReactEl
   const toasts = useToasts();
   const save = useSaveListing();
   const { views, scrollRef, pageRef, scrollTo } = useAnchors();
+  const [placeText, setPlaceText] = useState<'none' | 'typing' | 'refused'>('none');
   const published = listing?.published ?? false;
 
   function submit(publish: boolean): void {
     if (save.isPending) return;
     Keyboard.dismiss();
     const input = form.check(publish);
+    // Saving now would keep the old area under the name of a new one.
+    if (placeText !== 'none') {
+      setPlaceText('refused');
+      return scrollTo('area');
+    }
     if (typeof input === 'string') return scrollTo(input);
     save.mutate(input, {
       onSuccess: () => {
@@ -99,7 +105,11 @@ export function DetailsPage({ header, listing, form, children }: Props): ReactEl
           <Anchor name="status">
             <ListingStatus listing={listing} fixes={fixes} />
           </Anchor>
-          <AreaSection form={form} />
+          <AreaSection
+            form={form}
+            unchosen={placeText === 'refused'}
+            onTyping={(typing) => setPlaceText(typing ? 'typing' : 'none')}
+          />
           <PetsSection form={form} />
           <ServicesSection form={form} />
           <AboutSection form={form} />

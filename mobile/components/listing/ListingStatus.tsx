@@ -44,7 +44,7 @@ export function ListingStatus({ listing, fixes }: Props): ReactElement {
     return (
       <HeroCard
         title="You’re live"
-        subtitle={`Owners within ${listing.serviceRadiusKm} km can find and book you.`}
+        subtitle={`Owners within ${listing.serviceRadiusKm} km of ${listing.areaLabel} can find and book you.`}
       >
         <Button
           compact

@@ -24,6 +24,8 @@ interface PlaceFieldProps {
   onChange: (place: Place) => void;
   /** Without it, leaving the emptied field brings the chosen place back. */
   onClear?: () => void;
+  /** Whether the field holds text that has not been turned into a place. */
+  onTyping?: (typing: boolean) => void;
   error?: string;
   hint?: string;
   ref?: Ref<PlaceFieldHandle>;
@@ -34,6 +36,7 @@ export function PlaceField({
   value,
   onChange,
   onClear,
+  onTyping,
   ref,
   ...field
 }: PlaceFieldProps): ReactNode {
@@ -51,6 +54,7 @@ export function PlaceField({
     edits.current += 1;
     device.cancel();
     setDraft(typed);
+    onTyping?.(Boolean(typed?.trim()));
   }
 
   function choose(place: Place): void {
