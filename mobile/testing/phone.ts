@@ -37,3 +37,6 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
     measureItemLayout: box(100),
   };
 });
+
+// Android draws its map in a web view, which needs Metro to serve it.
+jest.mock('@/components/map/LeafletMap', () => ({ __esModule: true, default: () => null }));
