@@ -80,7 +80,9 @@ const unlessAskedOfThem = ({ proposer }: BookingFacts, actor: Role): string | fa
 /** The one table behind the server's checks and the app's buttons. */
 // prettier-ignore
 export const TRANSITIONS: (PartyTransition | TimedTransition)[] = [
-  { action: 'pay', by: OWNER, from: 'draft', to: 'requested', money: 'hold' },
+  { action: 'pay', by: OWNER, from: 'draft', to: 'requested', money: 'hold',
+    barred: ({ statusAt }, _actor, now) =>
+      +now >= +statusAt + DRAFT_LIFE_MS && 'This price was held for 30 minutes. Please request again.' },
 
   { action: 'accept', by: CAREGIVER, from: 'requested', to: 'accepted', money: 'capture' },
   { action: 'decline', by: CAREGIVER, from: 'requested', to: 'declined', money: 'release' },

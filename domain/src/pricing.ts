@@ -41,6 +41,10 @@ export function priceUnits(rate: Rate, units: number, petCount: number): Quote {
   return { units, subtotalCents, feeCents, totalCents, currency: rate.currency };
 }
 
+export const leadTimeProblem = (startAt: Date, now: Date): string | false =>
+  startAt.getTime() < now.getTime() + LEAD_TIME_MS &&
+  'The start must be at least 2 hours from now.';
+
 export interface QuoteRequest {
   rate: Rate;
   stay: Stay;
@@ -55,8 +59,6 @@ export function quoteStay(request: QuoteRequest): Checked<Quote> {
   const { rate, stay, timeZone, petCount, visits, now } = request;
   const units = countUnits(rate.unit, stay, timeZone, visits);
   if (!units.ok) return units;
-  if (stay.startAt.getTime() < now.getTime() + LEAD_TIME_MS) {
-    return refuse('The start must be at least 2 hours from now.');
-  }
-  return accept(priceUnits(rate, units.value, petCount));
+  const tooSoon = leadTimeProblem(stay.startAt, now);
+  return tooSoon ? refuse(tooSoon) : accept(priceUnits(rate, units.value, petCount));
 }

@@ -2,6 +2,7 @@ import Fastify, { LogController } from 'fastify';
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 import { requireSession } from './accounts/requireSession';
 import { accountRoutes } from './accounts/routes';
+import { bookingRoutes } from './bookings/routes';
 import { caregiverRoutes } from './caregivers/routes';
 import type { Context } from './context';
 import { sendError } from './http/errorHandler';
@@ -9,6 +10,7 @@ import { metaRoutes } from './http/metaRoutes';
 import { describeRoutes } from './http/openapi';
 import { Refusal } from './http/refusal';
 import type { Api, Routes } from './http/routes';
+import { payoutRoutes } from './payments/routes';
 import { petRoutes } from './pets/routes';
 import { placeRoutes } from './places/routes';
 import { searchRoutes } from './search/routes';
@@ -22,6 +24,8 @@ const FEATURES: Routes[] = [
   placeRoutes,
   caregiverRoutes,
   searchRoutes,
+  bookingRoutes,
+  payoutRoutes,
 ];
 
 /** The whole HTTP server, not yet listening. `extraRoutes` carries the stand-ins' routes. */

@@ -1,6 +1,7 @@
 import type { ServerInfo } from '@nearpaw/domain';
 import type { Clock } from './clock';
 import type { Database } from './db/database';
+import type { CardProcessor } from './payments/processor';
 import type { Gazetteer } from './places/gazetteer';
 import type { Matcher } from './search/matcher';
 import type { Settings } from './settings';
@@ -11,6 +12,7 @@ export interface Context {
   database: Database;
   clock: Clock;
   gazetteer: Gazetteer;
+  processor: CardProcessor;
   /** Replaces search's own statement, so that a benchmark can run another in the same server. */
   matcher?: Matcher;
   /** Set in the demo only. */

@@ -1,7 +1,6 @@
-import { eq } from 'drizzle-orm';
+import { lockUsers } from '../accounts/lockUsers';
 import type { Context } from '../context';
 import type { Db } from '../db/database';
-import { users } from '../db/schema';
 import { rebuildSearchRows } from '../search/rebuild';
 
 /**
@@ -14,11 +13,7 @@ export function changeCaregiver<Result>(
   work: (tx: Db) => Promise<Result>,
 ): Promise<Result> {
   return context.database.db.transaction(async (tx) => {
-    await tx
-      .select({ id: users.id })
-      .from(users)
-      .where(eq(users.id, caregiverId))
-      .for('no key update');
+    await lockUsers(tx, [caregiverId]);
     const result = await work(tx);
     await rebuildSearchRows(tx, [caregiverId], context.clock.now());
     return result;

@@ -1,7 +1,8 @@
 import { idField, instantField, listingGaps, offerLimits } from '@nearpaw/domain';
 import type { Listing, Page, PageQuery, PublicCaregiver, Review } from '@nearpaw/domain';
-import { and, desc, eq, sql } from 'drizzle-orm';
+import { and, desc, eq, isNotNull, sql } from 'drizzle-orm';
 import { z } from 'zod';
+import { shownName } from '../accounts/party';
 import { onlyRow, type Db } from '../db/database';
 import { bookings, reviews, users } from '../db/schema';
 import { readCursor, toPage } from '../http/paging';
@@ -11,7 +12,11 @@ import { findListing } from './readListing';
 const hasBooked = async (db: Db, ownerId: string, caregiverId: string): Promise<boolean> =>
   (await db.$count(
     bookings,
-    and(eq(bookings.ownerId, ownerId), eq(bookings.caregiverId, caregiverId)),
+    and(
+      eq(bookings.ownerId, ownerId),
+      eq(bookings.caregiverId, caregiverId),
+      isNotNull(bookings.tab),
+    ),
   )) > 0;
 
 /** An unpublished listing is shown only to its caregiver and to owners who have booked them. */
@@ -57,7 +62,7 @@ export async function listReviews(
   const after = readCursor(page.cursor, z.tuple([instantField, idField]));
   await visibleListing(db, viewerId, caregiverId);
   const rows = await db
-    .select({ review: reviews, name: users.displayName, deletedAt: users.deletionRequestedAt })
+    .select({ review: reviews, author: users })
     .from(reviews)
     .innerJoin(users, eq(users.id, reviews.ownerId))
     .where(
@@ -68,11 +73,11 @@ export async function listReviews(
     )
     .orderBy(desc(reviews.createdAt), desc(reviews.id))
     .limit(page.limit + 1);
-  const items = rows.map(({ review: { id, rating, text, createdAt }, name, deletedAt }) => ({
+  const items = rows.map(({ review: { id, rating, text, createdAt }, author }) => ({
     id,
     rating,
     text,
-    authorName: deletedAt ? 'Former user' : name,
+    authorName: shownName(author),
     createdAt: createdAt.toISOString(),
   }));
   return toPage(items, page.limit, (review) => [review.createdAt, review.id]);

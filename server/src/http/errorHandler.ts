@@ -22,7 +22,7 @@ function clientMessage(error: FastifyError, status: number): string {
 /** Every failure leaves as `{message}`, fit to show as it is. */
 export function sendError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {
   const status = error.statusCode ?? 500;
-  if (status < 500) {
+  if (status < 500 || error instanceof Refusal) {
     reply.code(status).send({ message: clientMessage(error, status) });
     return;
   }

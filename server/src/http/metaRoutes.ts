@@ -2,7 +2,7 @@ import { serverInfoReply } from '@nearpaw/domain';
 import { z } from 'zod';
 import { noContent, type Routes } from './routes';
 
-export const metaRoutes: Routes = (api, { settings, demo }) => {
+export const metaRoutes: Routes = (api, { settings, processor, demo }) => {
   const config = { public: true };
 
   api.get(
@@ -23,6 +23,10 @@ export const metaRoutes: Routes = (api, { settings, demo }) => {
       config,
       schema: { summary: 'What the app needs before sign-in', response: { 200: serverInfoReply } },
     },
-    () => ({ standInPayments: true, mapboxToken: settings.MAPBOX_TOKEN ?? null, demo }),
+    () => ({
+      standInPayments: processor.isStandIn,
+      mapboxToken: settings.MAPBOX_TOKEN ?? null,
+      demo,
+    }),
   );
 };

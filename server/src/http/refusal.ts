@@ -1,4 +1,6 @@
-/** The 4xx statuses that the API gives, by what they mean. */
+import type { Checked } from '@nearpaw/domain';
+
+/** The statuses with which the API turns a request down, by what they mean. */
 const STATUS = {
   badInput: 400,
   noSession: 401,
@@ -8,6 +10,8 @@ const STATUS = {
   wrongState: 409,
   tooLarge: 413,
   tooFast: 429,
+  /** The card processor has not answered yet. Asking again is safe. */
+  notYetKnown: 503,
 } as const;
 
 /** A request that we turn down. The message is shown to the user as it is. */
@@ -18,4 +22,9 @@ export class Refusal extends Error {
     super(message);
     this.statusCode = STATUS[reason];
   }
+}
+
+export function orRefuse<Value>(checked: Checked<Value>): Value {
+  if (!checked.ok) throw new Refusal('badInput', checked.message);
+  return checked.value;
 }

@@ -1,9 +1,12 @@
+import { OPEN_STATUSES } from '@nearpaw/domain';
 import type { Page, PageQuery, PetInput, SavedPet } from '@nearpaw/domain';
-import { and, eq, gt, type SQL } from 'drizzle-orm';
+import { and, eq, gt, inArray, isNotNull, or, sql, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
+import { lockUsers } from '../accounts/lockUsers';
+import { catchUpFor } from '../bookings/due';
 import type { Context } from '../context';
 import { onlyRow, type Db } from '../db/database';
-import { pets } from '../db/schema';
+import { bookings, pets } from '../db/schema';
 import { readCursor, toPage } from '../http/paging';
 import { Refusal } from '../http/refusal';
 import { requireOwnPhotos } from '../photos/ownership';
@@ -67,9 +70,22 @@ export function editPet(
   });
 }
 
-export function removePet({ database }: Context, ownerId: string, id: string): Promise<void> {
-  return database.db.transaction(async (tx) => {
-    await lockOwnPet(tx, ownerId, id);
+/** A draft counts from the moment that its payment is under way. */
+const inOpenBooking = (ownerId: string, id: string): SQL | undefined =>
+  and(
+    eq(bookings.ownerId, ownerId),
+    or(inArray(bookings.status, OPEN_STATUSES), isNotNull(bookings.awaitedCallId)),
+    sql`${bookings.pets} @> jsonb_build_array(jsonb_build_object('id', ${id}::text))`,
+  );
+
+export async function removePet(context: Context, ownerId: string, id: string): Promise<void> {
+  await catchUpFor(context, ownerId);
+  await context.database.db.transaction(async (tx) => {
+    await lockUsers(tx, [ownerId]);
+    const { name } = await lockOwnPet(tx, ownerId, id);
+    if ((await tx.$count(bookings, inOpenBooking(ownerId, id))) > 0) {
+      throw new Refusal('wrongState', `${name} is in an active booking, so can’t be deleted yet.`);
+    }
     await tx.delete(pets).where(eq(pets.id, id));
   });
 }

@@ -4,6 +4,8 @@ import type { Database } from '../db/database';
 import { openPostgres } from '../db/postgres';
 import { loadGazetteer } from '../places/gazetteer';
 import { StartupProblem, type Settings } from '../settings';
+import { payoutPageRoutes } from '../stand-in/processor/payoutPage';
+import { standInProcessor } from '../stand-in/processor/processor';
 import type { Setup } from './serve';
 import { openTrial } from './trialDatabase';
 
@@ -28,8 +30,16 @@ async function openDatabase({ DATABASE_URL, DATA_DIR }: Settings): Promise<Datab
 export async function setUpMarketplace(settings: Settings): Promise<Setup> {
   const database = await openDatabase(settings);
   return {
-    context: { settings, database, clock: systemClock, gazetteer: loadGazetteer(), demo: null },
-    extraRoutes: [],
+    context: {
+      settings,
+      database,
+      clock: systemClock,
+      gazetteer: loadGazetteer(),
+      processor: standInProcessor(database.db),
+      demo: null,
+    },
+    extraRoutes: [payoutPageRoutes],
+    extraJobs: [],
     notice: settings.DATABASE_URL
       ? 'Data is kept in PostgreSQL.'
       : `This is a trial, kept in ${resolve(settings.DATA_DIR)}. For real use, set DATABASE_URL.`,

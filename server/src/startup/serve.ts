@@ -2,6 +2,7 @@ import type { AddressInfo } from 'node:net';
 import { buildApp } from '../app';
 import type { Context } from '../context';
 import type { Api, Routes } from '../http/routes';
+import { JOBS, keepRunning, type Job } from '../jobs';
 import { StartupProblem, type Settings } from '../settings';
 import { webAppRoutes } from '../web/routes';
 
@@ -9,6 +10,7 @@ import { webAppRoutes } from '../web/routes';
 export interface Setup {
   context: Context;
   extraRoutes: Routes[];
+  extraJobs: Job[];
   /** One line that says where the data lives. */
   notice: string;
 }
@@ -33,13 +35,15 @@ async function listen(api: Api, { HOST, PORT }: Settings): Promise<string> {
 
 /** Serves until `stopped` settles, then finishes the requests under way and closes the database. */
 export async function serve(setup: Setup, stopped: Promise<void>): Promise<void> {
-  const { context, extraRoutes, notice } = setup;
+  const { context, extraRoutes, extraJobs, notice } = setup;
   try {
     const api = await buildApp(context, [webAppRoutes, ...extraRoutes]);
     try {
       const address = await listen(api, context.settings);
       console.log(`${notice}\nNearpaw is ready at ${address}`);
-      await stopped;
+      const stop = new AbortController();
+      void stopped.then(() => stop.abort());
+      await keepRunning([...JOBS, ...extraJobs], context, stop.signal, api.log);
     } finally {
       await api.close();
     }

@@ -6,6 +6,8 @@ import type { Context } from '../context';
 import type { Api } from '../http/routes';
 import { loadGazetteer } from '../places/gazetteer';
 import { readSettings } from '../settings';
+import { payoutPageRoutes } from '../stand-in/processor/payoutPage';
+import { standInProcessor } from '../stand-in/processor/processor';
 import { standInRoutes } from '../stand-in/routes';
 import { settableClock, type SettableClock } from '../stand-in/settableClock';
 import { freshDatabase } from './testDatabase';
@@ -48,15 +50,20 @@ function clientOf(api: Api, token?: string): Client {
 export async function startTestServer(overrides: Partial<Context> = {}): Promise<TestServer> {
   const clock = settableClock();
   clock.set(TEST_NOW);
+  const database = overrides.database ?? (await freshDatabase());
   const context: Context = {
     settings: readSettings({ LOG_LEVEL: 'error', RATE_LIMIT_PER_MINUTE: '10000000' }),
-    database: overrides.database ?? (await freshDatabase()),
+    database,
+    processor: standInProcessor(database.db),
     clock,
     gazetteer: loadGazetteer(),
     demo: { cities: [], caregiverSubject: null },
     ...overrides,
   };
-  const api = await buildApp(context, context.demo ? [standInRoutes(clock)] : []);
+  const api = await buildApp(context, [
+    payoutPageRoutes,
+    ...(context.demo ? [standInRoutes(clock)] : []),
+  ]);
   return {
     api,
     context,
