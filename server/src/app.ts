@@ -8,6 +8,7 @@ import type { Context } from './context';
 import { sendError } from './http/errorHandler';
 import { metaRoutes } from './http/metaRoutes';
 import { describeRoutes } from './http/openapi';
+import { limitRates } from './http/rateLimit';
 import { Refusal } from './http/refusal';
 import type { Api, Routes } from './http/routes';
 import { payoutRoutes } from './payments/routes';
@@ -43,6 +44,7 @@ export async function buildApp(context: Context, extraRoutes: Routes[] = []): Pr
     throw new Refusal('missing', 'There is nothing at that address.');
   });
   await describeRoutes(api);
+  await limitRates(api, context.settings);
   for (const routes of [requireSession, ...FEATURES, ...extraRoutes]) routes(api, context);
   return api;
 }
