@@ -1,4 +1,12 @@
-import { use, useEffect, useId, useState, type ReactElement, type ReactNode } from 'react';
+import {
+  use,
+  useEffect,
+  useId,
+  useLayoutEffect,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { ConfirmDialog } from './ConfirmDialog';
 import {
   FeedbackContext,
@@ -70,6 +78,7 @@ export function FeedbackOutlet(): ReactNode {
   const id = useId();
   const claim = use(FeedbackContext)?.claim;
   const { owner, overlay } = use(OverlayContext);
-  useEffect(() => claim?.(id), [claim, id]);
+  // Handed back before the next paint, so that a toast does not blink as its sheet closes.
+  useLayoutEffect(() => claim?.(id), [claim, id]);
   return owner === id ? overlay : null;
 }
