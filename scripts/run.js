@@ -1,5 +1,5 @@
 // The way in for the npm scripts. It needs only Node, so it works on a fresh clone.
-//   run.js demo|start        builds what is stale, then becomes the `nearpaw` command
+//   run.js COMMAND           builds what is stale, then becomes the `nearpaw` command
 //   run.js FILE.ts [ARG...]  runs a TypeScript script
 import { installIfStale } from './install.js';
 import { runProgram, WITH_TSX } from './processes.js';

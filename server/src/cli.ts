@@ -1,15 +1,17 @@
 #!/usr/bin/env node
 import { readSettings, StartupProblem, type Settings } from './settings';
+import { checkBooks } from './startup/checkBooks';
 import { setUpDemo } from './startup/demo';
 import { setUpMarketplace } from './startup/marketplace';
-import { serve, type Setup } from './startup/serve';
+import { serve } from './startup/serve';
 
 const HELP = `Usage: nearpaw <command>
 
 Commands:
-  demo    Try Nearpaw with sample caregivers. Nothing is kept.
-  start   Run a marketplace: on PostgreSQL with DATABASE_URL, else as a trial in DATA_DIR.
-  help    Show this text.
+  demo          Try Nearpaw with sample caregivers. Nothing is kept.
+  start         Run a marketplace: on PostgreSQL with DATABASE_URL, else as a trial in DATA_DIR.
+  check-books   Check every booking's money against the ledger and the processor.
+  help          Show this text.
 
 Settings are environment variables:
   PORT, HOST              Where to listen (3000, 127.0.0.1). PORT=0 takes any free port.
@@ -20,14 +22,15 @@ Settings are environment variables:
   DEMO_DATA               samples, or none for an empty demo
   LOG_LEVEL               debug, info, warn, error or silent (info)`;
 
-const COMMANDS = new Map<string, (settings: Settings) => Promise<Setup>>([
-  ['demo', setUpDemo],
-  ['start', setUpMarketplace],
-]);
-
 /** Keeps listening after the first signal: under npm, one Ctrl-C arrives twice. */
 const stopSignal = (): Promise<void> =>
   new Promise((stop) => process.on('SIGINT', () => stop()).on('SIGTERM', () => stop()));
+
+const COMMANDS = new Map<string, (settings: Settings) => Promise<void>>([
+  ['demo', async (settings) => serve(await setUpDemo(settings), stopSignal())],
+  ['start', async (settings) => serve(await setUpMarketplace(settings), stopSignal())],
+  ['check-books', checkBooks],
+]);
 
 async function runCommand(args: string[]): Promise<void> {
   if (args.length === 0 || args.some((arg) => ['help', '--help', '-h'].includes(arg))) {
@@ -35,10 +38,9 @@ async function runCommand(args: string[]): Promise<void> {
     return;
   }
   const typed = args.join(' ');
-  const setUp = COMMANDS.get(typed);
-  if (!setUp) throw new StartupProblem(`There is no command "${typed}". See "nearpaw help".`);
-  const setup = await setUp(readSettings(process.env));
-  await serve(setup, stopSignal());
+  const command = COMMANDS.get(typed);
+  if (!command) throw new StartupProblem(`There is no command "${typed}". See "nearpaw help".`);
+  await command(readSettings(process.env));
 }
 
 try {

@@ -27,7 +27,7 @@ const pastDeadline = ({ database, clock }: Context, among?: SQL): Promise<Progre
     .select(PROGRESS)
     .from(bookings)
     .where(and(lte(dueAt, clock.now()), among))
-    .orderBy(dueAt);
+    .orderBy(dueAt, bookings.startAt, bookings.endAt);
 
 /** A deadline holds when it passes, so call this before reading or judging a user's bookings. */
 export async function catchUpFor(context: Context, userId: string): Promise<void> {
@@ -39,12 +39,13 @@ export async function catchUpFor(context: Context, userId: string): Promise<void
 /** Passes every deadline and retries every call that is due. Safe to run in many processes at once. */
 export async function runDueBookings(context: Context, stop?: AbortSignal): Promise<void> {
   const unsettled = await context.database.db
-    .selectDistinct(PROGRESS)
+    .select(PROGRESS)
     .from(paymentCalls)
     .innerJoin(bookings, eq(id, paymentCalls.bookingId))
     .where(
       and(sql`${paymentCalls.status} = 'pending'`, lte(paymentCalls.tryAfter, context.clock.now())),
-    );
+    )
+    .orderBy(paymentCalls.seq);
   const overdue = await pastDeadline(context, sql`${awaitedCallId} is null`);
   const errors: unknown[] = [];
   for (const booking of [...unsettled, ...overdue]) {
