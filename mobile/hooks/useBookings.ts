@@ -10,7 +10,7 @@ import {
 } from '@tanstack/react-query';
 import { useEffect, useRef, useState } from 'react';
 import type { Booking, BookingSummary, BookingTab, Role } from '@nearpaw/domain';
-import { moveBooking, readBooking, readBookings } from '@/services/bookings';
+import { moveBooking, readBooking, readBookings, type BookingStep } from '@/services/bookings';
 
 const WAITING_POLL_MS = 5000;
 /** How often a caregiver with nothing to answer looks for new requests. */
@@ -77,22 +77,34 @@ export function useBooking(id: string): UseQueryResult<Booking> {
     queryKey: bookingKey(id),
     queryFn: ({ signal }) => readBooking(id, signal),
     subscribed: useIsFocused(),
-    refetchInterval: ({ state }) => state.data?.status === 'requested' && WAITING_POLL_MS,
+    refetchInterval: ({ state: { data } }) =>
+      (data?.status === 'requested' || Boolean(data?.pendingChange)) && WAITING_POLL_MS,
   });
 }
 
-/** Takes a step, such as `accept`. A refusal refreshes too: it means that the screen was stale. */
-export function useBookingStep(id: string): UseMutationResult<Booking, Error, string> {
+/** Reads a booking afresh on demand, for a figure that changes with time. */
+export function useFreshBooking(id: string): UseMutationResult<Booking, Error, void> {
   const cache = useQueryClient();
   return useMutation({
-    mutationFn: (step: string) => moveBooking(id, step),
+    mutationFn: () => readBooking(id),
     onSuccess: (booking) => cache.setQueryData(bookingKey(id), booking),
-    onSettled: (booking) => {
-      const refreshed = Promise.all(
-        [LISTS_KEY, bookingKey(id)].map((queryKey) => cache.invalidateQueries({ queryKey })),
-      );
+  });
+}
+
+/** A step can change earnings, a rating and who is free. */
+const AFFECTED_KEYS = [['payouts'], ['caregiver'], ['search']];
+
+/** Takes a step, such as `accept`. A refusal refreshes too: it means that the screen was stale. */
+export function useBookingStep(id: string): UseMutationResult<unknown, Error, BookingStep> {
+  const cache = useQueryClient();
+  const refresh = (queryKey: string[]): Promise<void> => cache.invalidateQueries({ queryKey });
+  return useMutation({
+    mutationFn: (step: BookingStep) => moveBooking(id, step),
+    onSettled: (_reply, error) => {
+      for (const key of AFFECTED_KEYS) void refresh(key);
+      const refreshed = Promise.all([LISTS_KEY, bookingKey(id)].map(refresh));
       // Success stays busy until the old buttons are gone; a failure is told at once.
-      return booking && refreshed;
+      return error ? undefined : refreshed;
     },
   });
 }

@@ -23,6 +23,11 @@ export function readBookings(
   return api.get(`/bookings?role=${role}&tab=${tab}${after}`, { signal });
 }
 
-/** `step` is the path below the booking's own, such as `accept`. */
-export const moveBooking = (id: string, step: string): Promise<Booking> =>
-  api.post(`${pathOf(id)}/${step}`);
+export interface BookingStep {
+  /** Below the booking's own, such as `accept`. */
+  path: string;
+  body?: object;
+}
+
+export const moveBooking = (id: string, { path, body }: BookingStep): Promise<unknown> =>
+  api.post(`${pathOf(id)}/${path}`, body);

@@ -10,15 +10,17 @@ import {
   RowCard,
   Screen,
   Section,
+  Stars,
   Txt,
 } from '@/components/ui';
 import { petIcon } from '@/constants';
 import { useBooking } from '@/hooks/useBookings';
 import { foreignZoneText, momentText } from '@/lib/booking';
-import { ActionButtons } from './ActionButtons';
-import { actionRowsOf } from './actionTable';
 import { BookingDigest } from './BookingDigest';
+import { BookingFooter, hasFooter } from './BookingFooter';
+import { ChangeCard } from './ChangeCard';
 import { moneyNote } from './moneyWords';
+import { Timeline } from './Timeline';
 
 export function BookingView({ id }: { id: string }): ReactElement {
   const navigation = useNavigation();
@@ -27,7 +29,7 @@ export function BookingView({ id }: { id: string }): ReactElement {
   return (
     <Screen
       header={<GradientHeader title="Booking" onBack={navigation.goBack} />}
-      footer={data && actionRowsOf(data).length > 0 && <ActionButtons booking={data} />}
+      footer={data && hasFooter(data) && <BookingFooter booking={data} />}
     >
       <QueryView query={query}>{(booking) => <Details booking={booking} />}</QueryView>
     </Screen>
@@ -51,7 +53,7 @@ function Waiting({ booking }: { booking: Booking }): ReactNode {
 }
 
 function Details({ booking }: { booking: Booking }): ReactElement {
-  const { pets, careNotes, note, role, other, timeline } = booking;
+  const { pets, careNotes, note, role, other, timeline, pendingChange, review } = booking;
   const latest = timeline.at(-1);
   return (
     <>
@@ -63,6 +65,15 @@ function Details({ booking }: { booking: Booking }): ReactElement {
       <Card testID="summary" aria-live="polite">
         <BookingDigest booking={booking} />
       </Card>
+      {pendingChange && <ChangeCard booking={booking} change={pendingChange} />}
+      {review && (
+        <Section title={role === 'owner' ? 'Your review' : `Review from ${other.displayName}`}>
+          <Card testID="review">
+            <Stars rating={review.rating} size={22} />
+            {review.text !== '' && <Txt>{review.text}</Txt>}
+          </Card>
+        </Section>
+      )}
       <Section title="Pets">
         {pets.map(({ id, name, type, weightKg, birthYear }) => (
           <RowCard
@@ -94,6 +105,9 @@ function Details({ booking }: { booking: Booking }): ReactElement {
           viewer={role}
           footnote={moneyNote(booking)}
         />
+      </Section>
+      <Section title="Timeline">
+        <Timeline booking={booking} />
       </Section>
     </>
   );

@@ -6,7 +6,7 @@ export interface ActionRow {
   action: BookingAction;
   label: string;
   variant: ComponentProps<typeof Button>['variant'];
-  /** The path below the booking's own. */
+  /** The path below the booking's own, or below its pending change's. */
   step: string;
   /** Asked first. */
   question?: (booking: BookingSummary) => Parameters<ReturnType<typeof useConfirm>>[0];
@@ -37,7 +37,45 @@ const ACTION_ROWS: ActionRow[] = [
     step: 'accept',
     done: 'Accepted. It is now under Upcoming.',
   },
+  {
+    action: 'complete',
+    label: 'Mark complete',
+    variant: 'primary',
+    step: 'complete',
+    question: () => ({
+      title: 'Mark this booking complete?',
+      message: 'Do this once the care is over. You can’t undo it.',
+      cancelLabel: 'Not yet',
+      confirmLabel: 'Yes, complete',
+      icon: 'calendar-check-outline',
+    }),
+    done: 'Booking completed',
+  },
 ];
 
-export const actionRowsOf = ({ actions }: BookingSummary): ActionRow[] =>
-  ACTION_ROWS.filter(({ action }) => actions.includes(action));
+export const CHANGE_ROWS: ActionRow[] = [
+  {
+    action: 'reject_change',
+    label: 'Reject',
+    variant: 'caution',
+    step: 'reject',
+    done: 'Change rejected',
+  },
+  {
+    action: 'accept_change',
+    label: 'Accept',
+    variant: 'primary',
+    step: 'accept',
+    done: 'Change accepted',
+  },
+  {
+    action: 'withdraw_change',
+    label: 'Withdraw',
+    variant: 'secondary',
+    step: 'reject',
+    done: 'Change withdrawn',
+  },
+];
+
+export const actionRowsOf = ({ actions }: BookingSummary, rows = ACTION_ROWS): ActionRow[] =>
+  rows.filter(({ action }) => actions.includes(action));

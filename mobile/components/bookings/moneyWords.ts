@@ -29,3 +29,31 @@ export function moneyNote({ role, status, money, currency, other }: Booking): st
   const refund = money.refundedCents > 0 ? `, and ${text(money.refundedCents)} was refunded` : '';
   return `You paid ${text(money.capturedCents)}${refund}.`;
 }
+
+/** What cancelling now does with the money. */
+export function cancelNote(booking: Booking, refundCents: number): string {
+  const { role, status, currency, totalCents, other } = booking;
+  const refund = moneyText(refundCents, currency);
+  if (status === 'requested') {
+    return `The ${refund} hold on your card is released, and you aren’t charged.`;
+  }
+  if (role === 'caregiver') {
+    return `${other.displayName} gets a full refund of ${refund}, and you earn nothing.`;
+  }
+  return refundCents === totalCents
+    ? `You get a full refund of ${refund}.`
+    : `You get a refund of ${refund}. The booking starts within 48 hours, so the service fee and half of the price aren’t refunded.`;
+}
+
+/** The viewer's sum after a change, and how far that is from the present one. */
+export function changeNote(
+  booking: Booking,
+  next: { subtotalCents: number; totalCents: number },
+): string {
+  const isOwner = booking.role === 'owner';
+  const sum = isOwner ? 'totalCents' : 'subtotalCents';
+  const difference = next[sum] - booking[sum];
+  const gap = moneyText(Math.abs(difference), booking.currency);
+  const shift = difference === 0 ? 'the same as now' : `${gap} ${difference > 0 ? 'more' : 'less'}`;
+  return `${isOwner ? 'New total' : 'Your new price'}: ${moneyText(next[sum], booking.currency)} (${shift})`;
+}
