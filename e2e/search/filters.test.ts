@@ -49,6 +49,19 @@ test('check 10: with location denied, search waits for an address and then works
   await screen.expectTotal(3);
 });
 
+test('the note about denied location goes once a city is chosen', async () => {
+  const page = await demo.open();
+  const screen = searchScreen(page);
+  await screen.button('Use my location').click();
+  await expect(page.getByText(/allow location in Settings/)).toBeVisible();
+  await screen
+    .button(/^Berlin, .*Germany$/)
+    .first()
+    .click();
+  await screen.expectTotal(3);
+  await expect(page.getByText(/allow location in Settings/)).toBeHidden();
+});
+
 test('the device position finds caregivers, and only a rounded one is in the link', async () => {
   const page = await demo.open({ position: { lat: 52.520311, lng: 13.404511 } });
   const screen = searchScreen(page);
@@ -69,7 +82,7 @@ test('three taps show who takes the whole household; dates add the whole price',
   await screen.tile('All my pets').click();
   await screen.tile('Boarding').click();
   await screen.expectTotal(1);
-  await expect(screen.card(takesAll.id)).toContainText('€30 / night');
+  await expect(screen.card(takesAll.id)).toContainText('€30 / night per pet');
   await screen.button('Dates').click();
   await page.getByTestId('day-2027-03-10').click();
   await page.getByTestId('day-2027-03-13').click();

@@ -1,4 +1,4 @@
-import { useImperativeHandle, useRef, useState, type ReactNode, type Ref } from 'react';
+import { useEffect, useImperativeHandle, useRef, useState, type ReactNode, type Ref } from 'react';
 import { ActivityIndicator, StyleSheet, View, type TextInput } from 'react-native';
 import type { Place } from '@nearpaw/domain';
 import { Field, Icon, Tap } from '@/components/ui';
@@ -48,6 +48,10 @@ export function PlaceField({
   const lookUpNow = useInstantLookup();
   const device = useDevicePlace();
   const text = draft ?? value ?? '';
+
+  // A place chosen outside the field also outdates a position that failed or is on its way.
+  const { cancel } = device;
+  useEffect(() => cancel(), [value, cancel]);
 
   /** The latest act wins: it drops a position or an Enter that is still on its way. */
   function edit(typed: string | undefined): void {

@@ -40,7 +40,9 @@ interface Props {
 
 export const HitCard = memo(function HitCard({ hit, serviceChosen, onOpen }: Props) {
   const { priceFrom, quote } = hit;
-  const service = serviceChosen ? '' : ` · ${SERVICES[priceFrom.kind].label}`;
+  // The rate is for one pet. A whole price beside it makes that plain, and needs the room.
+  const perPet = quote ? '' : ' per pet';
+  const detail = serviceChosen ? perPet : ` · ${SERVICES[priceFrom.kind].label}`;
   return (
     <Tap
       testID={`result-${hit.id}`}
@@ -76,7 +78,7 @@ export const HitCard = memo(function HitCard({ hit, serviceChosen, onOpen }: Pro
           <Txt variant="small" color="muted">
             {serviceChosen ? '' : 'from '}
             <Txt bold>{moneyText(priceFrom.priceCents, priceFrom.currency)}</Txt>
-            {` / ${UNIT_NOUN[priceFrom.unit]}${service}`}
+            {` / ${UNIT_NOUN[priceFrom.unit]}${detail}`}
           </Txt>
           {quote && (
             <Txt variant="tiny" color="brandDark" style={styles.badge}>
