@@ -85,3 +85,33 @@ test('a proposed extra night shows its price, and is charged once accepted', asy
   await expect(theirs.getByTestId('summary')).toContainText('3 nights');
   expect(await books()).toMatchObject({ capturedCents: 16500 });
 });
+
+test('a caregiver rejects a change, and then cancels with a full refund', async () => {
+  const { caregiver, owner, path, books } = await stayIn('2030-05');
+  const longer = { newStartAt: '2030-05-10T09:00:00Z', newEndAt: '2030-05-13T09:00:00Z' };
+  await owner.post(`/${path}/changes`, longer);
+  const page = await demo.open({ as: caregiver, path });
+  await press(page, 'Reject');
+  await expect(page.getByTestId('change')).toHaveCount(0);
+  await press(page, 'Cancel booking');
+  await expect(page.getByText(/gets a full refund of €110/)).toBeVisible();
+  await press(page, 'Yes, cancel');
+  await expect(page.getByTestId('summary')).toContainText('Cancelled');
+  expect(await books()).toMatchObject({ capturedCents: 11000, refundedCents: 11000 });
+});
+
+test('an owner withdraws a change, and cancels a request', async () => {
+  const { owner, path } = await stayIn('2030-06');
+  const longer = { newStartAt: '2030-06-10T09:00:00Z', newEndAt: '2030-06-13T09:00:00Z' };
+  await owner.post(`/${path}/changes`, longer);
+  const page = await demo.open({ as: owner, path });
+  await press(page, 'Withdraw');
+  await expect(page.getByRole('button', { name: 'Propose change' })).toBeVisible();
+
+  const request = await stayIn('2030-06', { accepted: false });
+  const other = await demo.open({ as: request.owner, path: request.path });
+  await press(other, 'Cancel request');
+  await press(other, 'Yes, cancel');
+  await expect(other.getByTestId('summary')).toContainText('Cancelled');
+  expect(await request.books()).toEqual({ heldCents: 0, capturedCents: 0, refundedCents: 0 });
+});
