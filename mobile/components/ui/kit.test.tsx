@@ -27,6 +27,8 @@ function Editor({ locked }: { locked?: boolean }) {
 }
 
 test('a sheet asks its question on top of itself, and its toast outlives it', async () => {
+  // On a real clock, a busy machine can outlast the toast.
+  jest.useFakeTimers();
   render(<Editor />, { wrapper: FeedbackProvider });
   press('Remove');
   press('Cancel');
