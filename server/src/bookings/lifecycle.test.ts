@@ -102,6 +102,27 @@ test('the owner reviews once, and the rating follows', async () => {
   expect(body.items).toMatchObject([{ ratingAvg: 4, ratingCount: 1 }]);
 });
 
+test.each([
+  [14 * DAY_MS, 200],
+  [14 * DAY_MS + 1, 409],
+])('a review %i ms after completion gets %i', async (after, status) => {
+  const { owner, accepted } = await bookingPair(server);
+  const path = await accepted();
+  setClock(JUNE_STAY.endAt, DAY_MS + after);
+  expect((await owner.post(`${path}/review`, { rating: 5 })).status).toBe(status);
+});
+
+test('a per-visit change keeps its visits unless it names a new number', async () => {
+  const offers = [{ kind: 'walk', priceCents: 1000 }];
+  const { owner, accepted } = await bookingPair(server, { offers });
+  const path = await accepted({ visits: 3 });
+  const moved = (await owner.post(`${path}/changes`, until(15))).body;
+  expect(moved).toMatchObject({ newUnits: 3, newTotalCents: 3300 });
+  await owner.post(`${path}/changes/${moved.id}/reject`, {});
+  const more = (await owner.post(`${path}/changes`, { ...until(13), visits: 5 })).body;
+  expect(more).toMatchObject({ newUnits: 5, newTotalCents: 5500 });
+});
+
 test('a hold whose answer never came is found again, not made twice', async () => {
   const { owner, draft, books } = await bookingPair(server);
   const path = `/bookings/${(await draft()).body.id}`;
