@@ -43,6 +43,8 @@ export const accountReply = z.object({
   city: z.string(),
   roles: z.array(roleField),
   avatarUrl: z.string().nullable(),
+  /** False for an account that the demo opens by its subject. */
+  hasRecoveryKey: z.boolean(),
   createdAt: z.string(),
 });
 export type Account = z.output<typeof accountReply>;

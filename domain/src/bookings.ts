@@ -99,10 +99,12 @@ const bookedPetReply = z.object({
   type: petKindField,
   weightKg: z.number(),
   birthYear: z.number().nullable(),
+  /** Missing in bookings that were made before pets had photos. */
+  photoUrl: z.string().nullish(),
 });
 export type BookedPet = z.output<typeof bookedPetReply>;
 
-const partyReply = z.object({
+export const partyReply = z.object({
   id: z.string(),
   displayName: z.string(),
   avatarUrl: z.string().nullable(),
@@ -140,6 +142,8 @@ export const bookingSummaryReply = quoteReply.extend({
   createdAt: z.string(),
   updatedAt: z.string(),
   pendingChange: changeReply.nullable(),
+  /** The last thing to happen was that a capture or an extra charge failed. */
+  paymentFailed: z.boolean(),
   /** What the caller may do now. */
   actions: z.array(z.enum(BOOKING_ACTIONS)),
 });
@@ -161,3 +165,8 @@ export const bookingReply = bookingSummaryReply.extend({
   review: z.object({ rating: z.number(), text: z.string() }).nullable(),
 });
 export type Booking = z.output<typeof bookingReply>;
+
+export const draftReply = bookingReply.extend({
+  /** The owner has an open request to this caregiver for some of the same time. */
+  alreadyAsked: z.boolean(),
+});

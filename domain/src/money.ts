@@ -8,8 +8,6 @@ export const MAX_PRICE_CENTS = 1_000_000_000;
 const DECIMALS = new Map(currencies.map(({ code, digits }) => [code, digits]));
 // Curaçao's and Sint Maarten's guilder is newer than that table.
 DECIMALS.set('XCG', 2);
-// The Caribbean guilder is newer than that table.
-DECIMALS.set('XCG', 2);
 
 export const currencyDecimals = (currency: string): number => DECIMALS.get(currency) ?? 2;
 

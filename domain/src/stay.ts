@@ -33,9 +33,7 @@ export function stayOfDays({ startDate, endDate }: DayRange, timeZone: string): 
 }
 
 export function countNights({ startAt, endAt }: Stay, timeZone: string): number {
-  return (
-    Math.floor(wallMs(endAt, timeZone) / DAY_MS) - Math.floor(wallMs(startAt, timeZone) / DAY_MS)
-  );
+  return daysApart(wallReading(startAt, timeZone).day, wallReading(endAt, timeZone).day);
 }
 
 /** Wall-clock days, rounded up, so a change to or from summer time never adds one. */

@@ -1,3 +1,7 @@
+import { addDays } from 'date-fns/addDays';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { formatISO } from 'date-fns/formatISO';
+import { parseISO } from 'date-fns/parseISO';
 import { z } from 'zod';
 
 export const MINUTE_MS = 60_000;
@@ -57,10 +61,10 @@ export function instantAt(day: string, time: string, timeZone: string): Date {
 }
 
 export const shiftDay = (day: string, days: number): string =>
-  new Date(Date.parse(day) + days * DAY_MS).toISOString().slice(0, 10);
+  formatISO(addDays(parseISO(day), days), { representation: 'date' });
 
 export const daysApart = (from: string, to: string): number =>
-  (Date.parse(to) - Date.parse(from)) / DAY_MS;
+  differenceInCalendarDays(parseISO(to), parseISO(from));
 
 function isTimeZone(name: string): boolean {
   try {
