@@ -16,5 +16,5 @@ export interface Context {
   /** Replaces search's own statement, so that a benchmark can run another in the same server. */
   matcher?: Matcher;
   /** Set in the demo only. */
-  demo: ServerInfo['demo'];
+  demo: (() => Promise<NonNullable<ServerInfo['demo']>>) | null;
 }

@@ -3,11 +3,13 @@ import type { FastifyBaseLogger } from 'fastify';
 import { discardOldDrafts } from './bookings/draft';
 import { runDueBookings } from './bookings/due';
 import type { Context } from './context';
+import { finishErasures } from './deletion/erase';
+import { discardUnusedPhotos } from './photos/sweep';
 
 /** Work that nobody asks for. Each job finds what is due in the database, so any process may run it. */
 export type Job = (context: Context, stop?: AbortSignal) => Promise<void>;
 
-export const JOBS: Job[] = [runDueBookings, discardOldDrafts];
+export const JOBS: Job[] = [runDueBookings, discardOldDrafts, finishErasures, discardUnusedPhotos];
 
 const PAUSE_MS = 1_000;
 

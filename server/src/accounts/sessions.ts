@@ -1,17 +1,24 @@
 import { createHash, randomBytes } from 'node:crypto';
 import { DAY_MS, type SignInInput } from '@nearpaw/domain';
-import { and, eq, lte } from 'drizzle-orm';
+import { and, desc, eq, gt, notInArray, type SQL } from 'drizzle-orm';
 import type { Context } from '../context';
-import { onlyRow, type Statement } from '../db/database';
+import { onlyRow, type Db, type Statement } from '../db/database';
 import { sessions, users } from '../db/schema';
 import { Refusal } from '../http/refusal';
+import { endSockets } from '../live/announce';
 
 const SESSION_MS = 90 * DAY_MS;
+/** One more ends the oldest: a refusal would lock the account's owner out. */
+const MAX_SESSIONS = 50;
 
 export const sha256 = (text: string): string => createHash('sha256').update(text).digest('hex');
 
+const DEMO_PREFIX = 'demo:';
+
 /** The prefix keeps a typed subject from ever equalling a device key's hash. */
-export const demoSubject = (subject: string): string => `demo:${subject}`;
+export const demoSubject = (subject: string): string => DEMO_PREFIX + subject;
+
+export const isDemoSubject = (authSubject: string): boolean => authSubject.startsWith(DEMO_PREFIX);
 
 interface Credentials {
   authSubject: string;
@@ -33,6 +40,23 @@ function credentialsFor({ demo, clock }: Context, input: SignInInput): Credentia
   return { authSubject, token: `demo-${sha256(authSubject)}`, expiresAt: new Date('2200-01-01') };
 }
 
+/** A socket never looks at its session again, so it has to be told. */
+async function endSessions(tx: Db, chosen: SQL | undefined): Promise<void> {
+  const ended = await tx.delete(sessions).where(chosen).returning();
+  for (const { tokenHash } of ended) await endSockets(tx, { tokenHash });
+}
+
+async function makeRoomForSession(tx: Db, userId: string, now: Date): Promise<void> {
+  const own = eq(sessions.userId, userId);
+  const kept = tx
+    .select({ tokenHash: sessions.tokenHash })
+    .from(sessions)
+    .where(and(own, gt(sessions.expiresAt, now)))
+    .orderBy(desc(sessions.expiresAt))
+    .limit(MAX_SESSIONS - 1);
+  await endSessions(tx, and(own, notInArray(sessions.tokenHash, kept)));
+}
+
 export async function openSession(
   context: Context,
   input: SignInInput,
@@ -47,12 +71,10 @@ export async function openSession(
       .select()
       .from(users)
       .where(eq(users.authSubject, authSubject))
-      .for('share');
+      .for('no key update');
     if (found.length === 0) throw new Refusal('missing', 'No account has that recovery key.');
     const user = onlyRow(found);
-    await tx
-      .delete(sessions)
-      .where(and(eq(sessions.userId, user.id), lte(sessions.expiresAt, now)));
+    await makeRoomForSession(tx, user.id, now);
     await tx
       .insert(sessions)
       .values({ tokenHash: sha256(token), userId: user.id, expiresAt })
@@ -81,6 +103,6 @@ export async function identify({ database, clock }: Context, token: string): Pro
   return { userId: session.user_id, tokenHash };
 }
 
-export async function closeSession({ database }: Context, { tokenHash }: Caller): Promise<void> {
-  await database.db.delete(sessions).where(eq(sessions.tokenHash, tokenHash));
+export function closeSession({ database }: Context, { tokenHash }: Caller): Promise<void> {
+  return database.db.transaction((tx) => endSessions(tx, eq(sessions.tokenHash, tokenHash)));
 }

@@ -44,10 +44,16 @@ export async function takeTurn<Result>(
   const { booking: found } = await requireState(context.database.db, userId, bookingId);
   if (isBehind(found, context.clock.now())) await catchUp(context, found);
 
-  const { result, booking } = await withLockedBooking(context, found, async (locked) => {
-    await passDeadlines(locked);
-    return { result: await work(turnOf(locked, userId)), booking: locked.booking };
-  });
+  const { result, booking, orderedCall } = await withLockedBooking(
+    context,
+    found,
+    async (locked) => {
+      await passDeadlines(locked);
+      const result = await work(turnOf(locked, userId));
+      return { result, booking: locked.booking, orderedCall: locked.orderedCall };
+    },
+  );
+  if (!orderedCall && !booking.awaitedCallId) return result;
 
   const calls = await settleCalls(context, booking);
   const awaited = calls.find(({ id }) => id === booking.awaitedCallId);

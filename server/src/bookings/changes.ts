@@ -11,6 +11,8 @@ import { toProposal } from './present';
 import { applyChange, closeChange } from './proposal';
 import { rateOf, roleIn, type ChangeRow } from './state';
 
+const MAX_PROPOSALS = 50;
+
 /** A start that stays where it is may be nearer than a new one could be. */
 const startProblem = ({ booking, now }: LockedBooking, { startAt }: Stay): string | false =>
   +startAt !== +booking.startAt && leadTimeProblem(startAt, now);
@@ -23,6 +25,15 @@ export async function proposeChange(
 ): Promise<ChangeProposal> {
   allow('propose_change');
   const { booking, tx } = locked;
+  const proposed = booking.timeline.filter(
+    ({ event, by }) => event === 'change_proposed' && by === cause.by,
+  );
+  if (proposed.length >= MAX_PROPOSALS) {
+    throw new Refusal(
+      'wrongState',
+      `You can propose at most ${MAX_PROPOSALS} changes to a booking.`,
+    );
+  }
   const rate = rateOf(booking);
   const stay = { startAt: new Date(input.newStartAt), endAt: new Date(input.newEndAt) };
   const visits = input.visits ?? booking.units;

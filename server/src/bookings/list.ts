@@ -1,15 +1,12 @@
-import { BOOKING_TABS, ROLES, idField, instantField } from '@nearpaw/domain';
+import { BOOKING_TABS, ROLES } from '@nearpaw/domain';
 import type { BookingSummary, BookingsQuery, Page } from '@nearpaw/domain';
 import { sql } from 'drizzle-orm';
-import { z } from 'zod';
 import type { Context } from '../context';
 import { bookings } from '../db/schema';
-import { readCursor, toPage } from '../http/paging';
+import { instantAndId, readCursor, toPage } from '../http/paging';
 import { catchUpFor } from './due';
 import { toSummary } from './present';
 import { loadStates } from './state';
-
-const cursorKey = z.tuple([instantField, idField]);
 
 /** Upcoming and Requests run soonest first; Past, and a list with no tab, latest first. */
 export async function listBookings(
@@ -17,7 +14,7 @@ export async function listBookings(
   userId: string,
   { role, tab, cursor, limit }: BookingsQuery,
 ): Promise<Page<BookingSummary>> {
-  const after = readCursor(cursor, cursorKey);
+  const after = readCursor(cursor, instantAndId);
   await catchUpFor(context, userId);
 
   const soonestFirst = tab === 'upcoming' || tab === 'requests';

@@ -5,6 +5,8 @@ import { lockUsers } from '../accounts/lockUsers';
 import type { Context } from '../context';
 import type { Db } from '../db/database';
 import { bookings } from '../db/schema';
+import { announce } from '../live/announce';
+import { notifyOfBooking } from '../notifications/ofBookings';
 import { rebuildSearchRows } from '../search/rebuild';
 import { requireState, type BookingRow, type BookingState } from './state';
 
@@ -21,6 +23,9 @@ export class LockedBooking implements BookingState {
   booking: BookingState['booking'];
   change: BookingState['change'];
   review: BookingState['review'];
+  /** Whether this transaction has stored a processor call, or posted to the ledger. */
+  orderedCall = false;
+  movedMoney = false;
   private edits: Partial<typeof bookings.$inferInsert> = {};
 
   constructor(
@@ -63,6 +68,15 @@ function footprint({ booking, review }: BookingState): string {
   return JSON.stringify([confirmed && [booking.startAt, booking.endAt], review?.id]);
 }
 
+/** Tells the parties of what they can see has changed. Nothing about a draft is. */
+async function tellParties(locked: LockedBooking, before: BookingRow): Promise<void> {
+  const { tx, booking, now } = locked;
+  const { id: bookingId, ownerId, caregiverId, timeline } = booking;
+  if (timeline.length === before.timeline.length && !locked.movedMoney) return;
+  await announce(tx, [ownerId, caregiverId], { type: 'booking.changed', bookingId });
+  await notifyOfBooking(tx, booking, before.timeline.length, now);
+}
+
 /**
  * Every write to a booking goes through here. It locks both parties, so it also takes turns with
  * their other bookings, the caregiver's listing and the owner's pets.
@@ -81,6 +95,7 @@ export function withLockedBooking<Result>(
     if (footprint(locked) !== footprint(before)) {
       await rebuildSearchRows(tx, [caregiverId], locked.now);
     }
+    await tellParties(locked, before.booking);
     return result;
   });
 }

@@ -1,9 +1,10 @@
 import { SERVICES, listingGaps, offerLimits, takesAnimal } from '@nearpaw/domain';
 import type { BookedPet, Listing, Role, ServiceKind, Stay } from '@nearpaw/domain';
-import { isBlocked, isBooked } from '../caregivers/calendar';
+import { blockedPart, bookedPart } from '../caregivers/calendar';
 import { findListing } from '../caregivers/readListing';
 import type { Db } from '../db/database';
 import { Refusal } from '../http/refusal';
+import { daysText, hoursText } from './stayWords';
 
 interface Wanted extends Stay {
   /** Set for a stored booking, which is never in its own way. */
@@ -16,6 +17,24 @@ interface Wanted extends Stay {
 /** Each refusal as the owner reads it, and as the caregiver does. */
 const says = (reader: Role, toOwner: string, toCaregiver: string): Refusal =>
   new Refusal('wrongState', reader === 'owner' ? toOwner : toCaregiver);
+
+const NOT_FREE = 'This caregiver is not free';
+
+async function requireFree(db: Db, listing: Listing, wanted: Wanted, reader: Role): Promise<void> {
+  const { userId, timeZone } = listing;
+  const blocked = await blockedPart(db, listing, wanted);
+  if (blocked) {
+    // A block ends at the midnight after its last day.
+    const days = daysText({ ...blocked, endAt: new Date(+blocked.endAt - 1) }, timeZone);
+    const unblock = 'You have blocked some of those dates. Unblock them first.';
+    throw says(reader, `${NOT_FREE} on ${days}.`, unblock);
+  }
+  const booked = await bookedPart(db, userId, wanted, wanted.id);
+  if (booked) {
+    const hours = hoursText(booked, timeZone);
+    throw says(reader, `${NOT_FREE} ${hours}.`, 'You already have a booking at that time.');
+  }
+}
 
 /** The match rules of search, distance aside. Gives the listing that passed them. */
 export async function requireMatch(db: Db, wanted: Wanted, reader: Role): Promise<Listing> {
@@ -42,12 +61,6 @@ export async function requireMatch(db: Db, wanted: Wanted, reader: Role): Promis
     const rest = `take ${misfit.name} for ${name}: ${why}.`;
     throw says(reader, `This caregiver can’t ${rest}`, `Your listing doesn’t ${rest}`);
   }
-  const notFree = 'This caregiver is not free on those dates.';
-  if (await isBlocked(db, listing, wanted)) {
-    throw says(reader, notFree, 'You have blocked some of those dates. Unblock them first.');
-  }
-  if (await isBooked(db, caregiverId, wanted, wanted.id)) {
-    throw says(reader, notFree, 'You already have a booking at that time.');
-  }
+  await requireFree(db, listing, wanted, reader);
   return listing;
 }

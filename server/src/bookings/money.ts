@@ -10,6 +10,7 @@ type Order = Pick<NewCall, 'kind' | 'amountCents' | 'chargeId' | 'instrument' | 
 
 export function order(locked: LockedBooking, call: Order, tryAfter = locked.now): Promise<string> {
   const { id: bookingId, currency } = locked.booking;
+  locked.orderedCall = true;
   return storeCall(locked.tx, { ...call, bookingId, currency, tryAfter, createdAt: locked.now });
 }
 
@@ -26,8 +27,10 @@ export async function orderAndAwait(
   });
 }
 
-export const post = (locked: LockedBooking, ...movements: Movement[]): Promise<void> =>
-  postMovements(locked.tx, locked.booking, movements, locked.now);
+export function post(locked: LockedBooking, ...movements: Movement[]): Promise<void> {
+  locked.movedMoney = true;
+  return postMovements(locked.tx, locked.booking, movements, locked.now);
+}
 
 /** Names the hold that was made when the booking was requested. */
 export function theHold({ booking }: LockedBooking): Pick<Order, 'chargeId' | 'amountCents'> {

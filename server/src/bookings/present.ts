@@ -31,6 +31,7 @@ export function toSummary(state: PartyState, userId: string, now: Date): Booking
     createdAt: booking.createdAt.toISOString(),
     updatedAt: booking.updatedAt.toISOString(),
     pendingChange: change && toProposal(change),
+    paymentFailed: booking.timeline.at(-1)?.event === 'payment_failed',
     actions: allowedActions(factsOf(state), role, now),
   };
 }

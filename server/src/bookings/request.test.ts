@@ -101,7 +101,35 @@ test('blocked days are on the caregiver’s wall clock', async () => {
     draft({ startAt: `2027-06-11T${start}:00+09:00`, endAt: `2027-06-11T${end}:00+09:00` });
   expect((await fromTokyo('12:00', '13:00')).body).toMatchObject({ units: 1, currency: 'USD' });
   expect((await fromTokyo('15:00', '16:00')).status).toBe(201);
-  expect(await fromTokyo('15:00', '16:01')).toEqual(refused(409, /not free/));
+  expect(await fromTokyo('15:00', '16:01')).toEqual(refused(409, /not free on 11 Jun\.$/));
+});
+
+test('a refusal names the first part of the stay that is not free, and no more', async () => {
+  const { caregiver, draft, accepted } = await bookingPair(server);
+  await accepted();
+  await caregiver.post('/me/unavailability', { startDate: '2027-06-24', endDate: '2027-06-30' });
+  await caregiver.post('/me/unavailability', { startDate: '2027-06-20', endDate: '2027-06-22' });
+  const inJune = (first, last) =>
+    draft({ startAt: `2027-06-${first}T07:00:00Z`, endAt: `2027-06-${last}T07:00:00Z` });
+  expect(await inJune(19, 26)).toEqual(refused(409, /not free on 20 – 22 Jun\.$/));
+  expect(await inJune(23, 26)).toEqual(refused(409, /not free on 24 – 26 Jun\.$/));
+  expect(await inJune(12, 15)).toEqual(refused(409, /from 12 Jun, 09:00 to 13 Jun, 10:00\.$/));
+});
+
+test('a draft says when its owner has already asked that caregiver for that time', async () => {
+  const { owner, caregiver, draft, request } = await bookingPair(server);
+  expect((await draft()).body.alreadyAsked).toBe(false);
+  const path = await request();
+  expect((await draft()).body.alreadyAsked).toBe(true);
+  const after = { startAt: JUNE_STAY.endAt, endAt: '2027-06-14T08:00:00Z' };
+  expect((await draft(after)).body.alreadyAsked).toBe(false);
+
+  const others = await bookingPair(server);
+  const offerOf = ({ listing }) => ({ serviceOfferId: listing.offers[0].id });
+  expect((await draft(offerOf(others.caregiver))).body.alreadyAsked).toBe(false);
+  expect((await others.draft(offerOf(caregiver))).body.alreadyAsked).toBe(false);
+  await owner.post(`${path}/cancel`, {});
+  expect((await draft()).body.alreadyAsked).toBe(false);
 });
 
 test.each([

@@ -6,6 +6,7 @@ import {
   cancelInput,
   changeInput,
   changeReply,
+  draftReply,
   idField,
   idParams,
   pageOf,
@@ -18,7 +19,7 @@ import type { Routes } from '../http/routes';
 import { takeTurn, type Turn } from './act';
 import { accept, cancel, complete, decline, pay } from './actions';
 import { acceptChange, proposeChange, rejectChange } from './changes';
-import { createDraft } from './draft';
+import { createDraft, isAlreadyAsked } from './draft';
 import { listBookings } from './list';
 import { readBooking } from './present';
 import { review } from './review';
@@ -47,10 +48,12 @@ export const bookingRoutes: Routes = (api, context) => {
 
   api.post(
     '/bookings',
-    { schema: { summary: 'Price a draft', body: bookingInput, response: { 201: bookingReply } } },
+    { schema: { summary: 'Price a draft', body: bookingInput, response: { 201: draftReply } } },
     async ({ caller: { userId }, body }, reply) => {
       const id = await createDraft(context, userId, body);
-      return reply.code(201).send(await readBooking(context, userId, id));
+      const draft = await readBooking(context, userId, id);
+      const alreadyAsked = await isAlreadyAsked(context.database.db, draft);
+      return reply.code(201).send({ ...draft, alreadyAsked });
     },
   );
 

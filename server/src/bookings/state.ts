@@ -23,6 +23,10 @@ export interface PartyState extends BookingState {
 export const involves = (userId: string): SQL | undefined =>
   or(eq(bookings.ownerId, userId), eq(bookings.caregiverId, userId));
 
+/** Open, or a draft whose payment is under way. Put by tab, so that the index skips the past. */
+export const isLive = sql`(${bookings.tab} in ('requests', 'upcoming')
+  or (${bookings.tab} is null and ${bookings.awaitedCallId} is not null))`;
+
 export const roleIn = (booking: BookingRow, userId: string): Role =>
   booking.ownerId === userId ? 'owner' : 'caregiver';
 

@@ -7,7 +7,7 @@ import { onlyRow } from '../db/database';
 import { unavailability } from '../db/schema';
 import { readCursor, toPage } from '../http/paging';
 import { Refusal } from '../http/refusal';
-import { isBooked } from './calendar';
+import { bookedPart } from './calendar';
 import { changeCaregiver } from './changeCaregiver';
 import { findListing, requireOwnListing } from './readListing';
 
@@ -50,7 +50,7 @@ export function addBlock(
     const { timeZone } = await requireOwnListing(tx, caregiverId);
     const today = wallReading(context.clock.now(), timeZone).day;
     if (days.endDate < today) throw new Refusal('badInput', 'Those dates have already passed.');
-    if (await isBooked(tx, caregiverId, stayOfDays(days, timeZone))) {
+    if (await bookedPart(tx, caregiverId, stayOfDays(days, timeZone))) {
       throw new Refusal('wrongState', 'You have an accepted booking on those dates.');
     }
     const blocks = await tx.select().from(unavailability).where(notOver(caregiverId, today));

@@ -3,13 +3,26 @@ import { and, eq, gt, gte, lt, ne, or, sql } from 'drizzle-orm';
 import type { Db } from '../db/database';
 import { bookings, unavailability } from '../db/schema';
 
-/** Whether any of a stay is taken by a confirmed booking, or by one that is being confirmed. */
-export async function isBooked(
+function firstOverlap(stay: Stay, taken: Stay[]): Stay | undefined {
+  const [first] = taken
+    .filter((each) => staysOverlap(each, stay))
+    .sort((a, b) => +a.startAt - +b.startAt);
+  return (
+    first && {
+      startAt: new Date(Math.max(+first.startAt, +stay.startAt)),
+      endAt: new Date(Math.min(+first.endAt, +stay.endAt)),
+    }
+  );
+}
+
+/** The first part of a stay that is taken by a confirmed booking, or one that is being confirmed. */
+export async function bookedPart(
   db: Db,
   caregiverId: string,
-  { startAt, endAt }: Stay,
+  stay: Stay,
   exceptBookingId?: string,
-): Promise<boolean> {
+): Promise<Stay | undefined> {
+  const { startAt, endAt } = stay;
   // Spelled as the overlap constraint is, so that its index serves.
   const confirmed = sql`status in ('accepted', 'in_progress')
     and tstzrange(start_at, end_at) && tstzrange(${startAt.toISOString()}, ${endAt.toISOString()})`;
@@ -19,18 +32,32 @@ export async function isBooked(
     or(confirmed, claimed),
     exceptBookingId ? ne(bookings.id, exceptBookingId) : undefined,
   );
-  return (await db.$count(bookings, overlapping)) > 0;
+  const rows = await db
+    .select({
+      startAt: bookings.startAt,
+      endAt: bookings.endAt,
+      claimStartAt: bookings.claimStartAt,
+      claimEndAt: bookings.claimEndAt,
+    })
+    .from(bookings)
+    .where(overlapping);
+  const claims = rows.map((row) => ({
+    startAt: row.claimStartAt ?? row.startAt,
+    endAt: row.claimEndAt ?? row.endAt,
+  }));
+  return firstOverlap(stay, [...rows, ...claims]);
 }
 
-export async function isBlocked(
+export async function blockedPart(
   db: Db,
   { userId, timeZone }: Listing,
   stay: Stay,
-): Promise<boolean> {
+): Promise<Stay | undefined> {
   const firstDay = wallReading(stay.startAt, timeZone).day;
   const blocks = await db
     .select()
     .from(unavailability)
     .where(and(eq(unavailability.caregiverId, userId), gte(unavailability.endDate, firstDay)));
-  return blocks.some((days) => staysOverlap(stayOfDays(days, timeZone), stay));
+  const blocked = blocks.map((days) => stayOfDays(days, timeZone));
+  return firstOverlap(stay, blocked);
 }

@@ -1,15 +1,14 @@
-import { idField, instantField, listingGaps, offerLimits } from '@nearpaw/domain';
+import { listingGaps, offerLimits } from '@nearpaw/domain';
 import type { Listing, Page, PageQuery, PublicCaregiver, Review } from '@nearpaw/domain';
 import { and, desc, eq, isNotNull, sql } from 'drizzle-orm';
-import { z } from 'zod';
 import { shownName } from '../accounts/party';
 import { onlyRow, type Db } from '../db/database';
 import { bookings, reviews, users } from '../db/schema';
-import { readCursor, toPage } from '../http/paging';
+import { instantAndId, readCursor, toPage } from '../http/paging';
 import { Refusal } from '../http/refusal';
 import { findListing } from './readListing';
 
-const hasBooked = async (db: Db, ownerId: string, caregiverId: string): Promise<boolean> =>
+export const hasBooked = async (db: Db, ownerId: string, caregiverId: string): Promise<boolean> =>
   (await db.$count(
     bookings,
     and(
@@ -59,7 +58,7 @@ export async function listReviews(
   caregiverId: string,
   page: PageQuery,
 ): Promise<Page<Review>> {
-  const after = readCursor(page.cursor, z.tuple([instantField, idField]));
+  const after = readCursor(page.cursor, instantAndId);
   await visibleListing(db, viewerId, caregiverId);
   const rows = await db
     .select({ review: reviews, author: users })

@@ -1,5 +1,6 @@
 import { publicPoint, type Listing, type ListingInput } from '@nearpaw/domain';
 import { and, arrayContains, eq, not, notInArray, sql } from 'drizzle-orm';
+import { lockLiveAccount } from '../accounts/lockUsers';
 import type { Context } from '../context';
 import type { Db } from '../db/database';
 import { caregiverProfiles, serviceOffers, users } from '../db/schema';
@@ -47,6 +48,7 @@ export function saveListing(
   const profile = { ...input, ...point, areaLabel, timeZone };
 
   return changeCaregiver(context, userId, async (tx) => {
+    await lockLiveAccount(tx, userId);
     const before = await findListing(tx, userId);
     await requireOwnPhotos(tx, userId, profile.photoUrls, before?.photoUrls);
     await tx

@@ -9,10 +9,18 @@ export interface Statement {
   text: string;
 }
 
+export interface Listener {
+  hear(payload: string): void;
+  /** The connection was lost and is back. What was sent meanwhile is gone. */
+  resumed(): void;
+}
+
 export interface Database {
   db: Db;
   /** Raw `int8` and `numeric` differ between the drivers: cast to `int4` or `float8`. */
   run<Row extends object>(statement: Statement, values: unknown[]): Promise<Row[]>;
+  /** Settles once the channel's NOTIFYs are being heard, with the function that stops that. */
+  listen(channel: string, listener: Listener): Promise<() => Promise<void>>;
   close(): Promise<void>;
 }
 

@@ -22,6 +22,7 @@ export async function openEmbedded(
     db,
     run: async <Row extends object>({ text }: Statement, values: unknown[]) =>
       (await client.query<Row>(text, values)).rows,
+    listen: (channel, { hear }) => client.listen(channel, hear),
     dump: () => client.dumpDataDir('none'),
     close: () => client.close(),
   };

@@ -1,14 +1,24 @@
 import { serverInfoReply } from '@nearpaw/domain';
 import { z } from 'zod';
+import { healthCheck } from './healthCheck';
+import { DATABASE_AWAY, Refusal } from './refusal';
 import { noContent, type Routes } from './routes';
 
-export const metaRoutes: Routes = (api, { settings, processor, demo }) => {
+export const metaRoutes: Routes = (api, { settings, database, processor, demo }) => {
   const config = { public: true };
+  const isHealthy = healthCheck(database);
 
   api.get(
     '/health',
-    { config, logLevel: 'warn', schema: { summary: 'Is the server up?', response: noContent } },
-    (_request, reply) => reply.code(204).send(),
+    {
+      config,
+      logLevel: 'warn',
+      schema: { summary: 'Are the server and its database up?', response: noContent },
+    },
+    async (_request, reply) => {
+      if (!(await isHealthy())) throw new Refusal('unavailable', DATABASE_AWAY);
+      return reply.code(204).send();
+    },
   );
 
   api.get(
@@ -23,10 +33,10 @@ export const metaRoutes: Routes = (api, { settings, processor, demo }) => {
       config,
       schema: { summary: 'What the app needs before sign-in', response: { 200: serverInfoReply } },
     },
-    () => ({
+    async () => ({
       standInPayments: processor.isStandIn,
       mapboxToken: settings.MAPBOX_TOKEN ?? null,
-      demo,
+      demo: demo && (await demo()),
     }),
   );
 };

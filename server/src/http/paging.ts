@@ -1,6 +1,12 @@
-import type { Page } from '@nearpaw/domain';
-import type { z } from 'zod';
+import { idField, instantField, type Page } from '@nearpaw/domain';
+import { z } from 'zod';
 import { Refusal } from './refusal';
+
+/** In UTC, since ISO 8601 allows offsets and fractions that PostgreSQL refuses. */
+export const instantAndId = z.tuple([
+  instantField.transform((text) => new Date(text).toISOString()),
+  idField,
+]);
 
 export const writeCursor = (key: unknown): string =>
   Buffer.from(JSON.stringify(key)).toString('base64url');

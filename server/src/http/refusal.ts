@@ -12,7 +12,10 @@ const STATUS = {
   tooFast: 429,
   /** The card processor has not answered yet. Asking again is safe. */
   notYetKnown: 503,
+  unavailable: 503,
 } as const;
+
+export const DATABASE_AWAY = 'Nearpaw can’t reach its database just now. Please try again shortly.';
 
 /** A request that we turn down. The message is shown to the user as it is. */
 export class Refusal extends Error {

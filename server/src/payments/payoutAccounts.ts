@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { eq } from 'drizzle-orm';
+import { writeAs } from '../accounts/lockUsers';
 import { changeCaregiver } from '../caregivers/changeCaregiver';
 import type { Context } from '../context';
 import { onlyRow, type Db } from '../db/database';
@@ -18,11 +19,13 @@ export async function findPayoutAccount(
 /** The user's account, with its id stored before the processor hears of it. */
 export async function openPayoutAccount(db: Db, userId: string): Promise<PayoutAccount> {
   return onlyRow(
-    await db
-      .insert(payoutAccounts)
-      .values({ userId, accountId: randomUUID() })
-      .onConflictDoUpdate({ target: payoutAccounts.userId, set: { userId } })
-      .returning(),
+    await writeAs(db, userId, (tx) =>
+      tx
+        .insert(payoutAccounts)
+        .values({ userId, accountId: randomUUID() })
+        .onConflictDoUpdate({ target: payoutAccounts.userId, set: { userId } })
+        .returning(),
+    ),
   );
 }
 

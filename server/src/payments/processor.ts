@@ -15,7 +15,7 @@ interface Money {
 /** Opens a charge, which later calls name by this call's id. */
 export type CardCall = Call & Money & { paymentMethod: string };
 export type ChargeCall = Call & { chargeId: string };
-export type PayoutCall = Call & Money & { accountId: string };
+type PayoutCall = Call & Money & { accountId: string };
 
 /** What the processor's own books say about one reference. */
 export interface ProcessorBooks {

@@ -1,9 +1,9 @@
-import { OPEN_STATUSES } from '@nearpaw/domain';
 import type { Page, PageQuery, PetInput, SavedPet } from '@nearpaw/domain';
-import { and, eq, gt, inArray, isNotNull, or, sql, type SQL } from 'drizzle-orm';
+import { and, eq, gt, sql, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
-import { lockUsers } from '../accounts/lockUsers';
+import { lockUsers, writeAs } from '../accounts/lockUsers';
 import { catchUpFor } from '../bookings/due';
+import { isLive } from '../bookings/state';
 import type { Context } from '../context';
 import { onlyRow, type Db } from '../db/database';
 import { bookings, pets } from '../db/schema';
@@ -40,19 +40,20 @@ export async function listPets(db: Db, ownerId: string, page: PageQuery): Promis
   return toPage(rows, page.limit, (pet) => pet.seq);
 }
 
-export async function addPet(context: Context, ownerId: string, pet: PetInput): Promise<SavedPet> {
-  const { db } = context.database;
+export function addPet(context: Context, ownerId: string, pet: PetInput): Promise<SavedPet> {
   requireBorn(context, pet.birthYear);
-  await requireOwnPhotos(db, ownerId, [pet.photoUrl]);
-  if ((await db.$count(pets, eq(pets.ownerId, ownerId))) >= MAX_PETS) {
-    throw new Refusal('wrongState', `An account can have at most ${MAX_PETS} pets.`);
-  }
-  return onlyRow(
-    await db
-      .insert(pets)
-      .values({ ...pet, ownerId })
-      .returning(),
-  );
+  return writeAs(context.database.db, ownerId, async (tx) => {
+    await requireOwnPhotos(tx, ownerId, [pet.photoUrl]);
+    if ((await tx.$count(pets, eq(pets.ownerId, ownerId))) >= MAX_PETS) {
+      throw new Refusal('wrongState', `An account can have at most ${MAX_PETS} pets.`);
+    }
+    return onlyRow(
+      await tx
+        .insert(pets)
+        .values({ ...pet, ownerId })
+        .returning(),
+    );
+  });
 }
 
 export function editPet(
@@ -62,7 +63,7 @@ export function editPet(
   changes: Partial<PetInput>,
 ): Promise<SavedPet> {
   requireBorn(context, changes.birthYear);
-  return context.database.db.transaction(async (tx) => {
+  return writeAs(context.database.db, ownerId, async (tx) => {
     const pet = await lockOwnPet(tx, ownerId, id);
     if (Object.keys(changes).length === 0) return pet;
     await requireOwnPhotos(tx, ownerId, [changes.photoUrl], [pet.photoUrl]);
@@ -70,11 +71,10 @@ export function editPet(
   });
 }
 
-/** A draft counts from the moment that its payment is under way. */
 const inOpenBooking = (ownerId: string, id: string): SQL | undefined =>
   and(
     eq(bookings.ownerId, ownerId),
-    or(inArray(bookings.status, OPEN_STATUSES), isNotNull(bookings.awaitedCallId)),
+    isLive,
     sql`${bookings.pets} @> jsonb_build_array(jsonb_build_object('id', ${id}::text))`,
   );
 

@@ -16,6 +16,12 @@ export async function requireOwnPhotos(
     url && !alreadyHeld.includes(url) ? url : [],
   );
   if (added.length === 0) return;
-  const owned = await db.$count(photos, and(eq(photos.userId, userId), inArray(photos.url, added)));
-  if (owned < added.length) throw new Refusal('badInput', 'Use a photo that you uploaded.');
+  // Clearing the mark keeps the sweep off them until the caller has written their addresses.
+  const owned = await db
+    .update(photos)
+    .set({ unused: false })
+    .where(and(eq(photos.userId, userId), inArray(photos.url, added)))
+    .returning({ url: photos.url });
+  if (owned.length < added.length)
+    throw new Refusal('badInput', 'Use a photo that you uploaded in the last day.');
 }

@@ -27,8 +27,8 @@ export function packBusyTimes(
   };
 }
 
-/** SQL: whether the row `listed` is busy in a range that begins at `start`. Null is never busy. */
-export const isBusySql = (range: string, start: string): string => `
+/** SQL: `use` of the row `listed`'s busy times, complete from `start` on. Null is never busy. */
+export const withBusyTimesSql = (start: string, use: (busy: string) => string): string => `
   case when omitted_until > ${start}
-    then (select whole.all_busy && ${range} from search_rows whole where whole.id = listed.id)
-    else coming_busy && ${range} end`;
+    then (select ${use('whole.all_busy')} from search_rows whole where whole.id = listed.id)
+    else ${use('coming_busy')} end`;

@@ -1,10 +1,11 @@
 import type { Animal } from '@nearpaw/domain';
 import type { Database } from '../db/database';
+import { stripsToRead } from './indexKey';
 import { packNeeds, takersSql, type Needs } from './lanes';
 import type { Criteria } from './matcher';
 import { namedStatement } from './namedStatement';
 import { FREE, NEEDS, OPEN, STRIPS, inReachSql, scanValues, stripValues } from './scan';
-import { reachOf, stripsAround } from './sphere';
+import { reachOf } from './sphere';
 
 /** The totals that a search would have with one filter changed. */
 export interface Alternatives {
@@ -19,9 +20,10 @@ export interface Alternatives {
 const totalSql = (needs: Needs<string>, among: string): string =>
   `(select count(*)::int4 from near where ${takersSql(needs, among)} <> 0)`;
 
-/** The cheap half comes first, as most rows fail it when a search is empty. */
-const MATCHES = `case when ${takersSql(NEEDS, '$wanted::int8')} <> 0
-  then ${OPEN} & $wanted::int8 <> 0 else false end`;
+const IN_WIDER_CIRCLE = inReachSql(`${OPEN} as open`, {
+  reach: 'circle.reach',
+  only: `${takersSql(NEEDS, '$wanted::int8')} <> 0`,
+});
 
 /* The radii are tried in turn, so no circle is read once a smaller one has found someone. */
 const statement = namedStatement<Alternatives>(
@@ -37,8 +39,8 @@ const statement = namedStatement<Alternatives>(
         select count(*) as total
         from unnest($widerKm::int4[], $widerBands::int2[], $widerWests::real[], $widerEasts::real[])
             strip(km, band, west, east),
-          ${inReachSql('1', { reach: 'circle.reach', only: MATCHES })} found
-        where strip.km = circle.km) counted
+          ${IN_WIDER_CIRCLE} found
+        where strip.km = circle.km and open & $wanted::int8 <> 0) counted
       where counted.total > 0 order by circle.place limit 1) as wider,
     case when $dated::bool then ${totalSql(NEEDS, '$wanted::int8')} end as "withoutDates",
     array(
@@ -55,7 +57,7 @@ export function countAlternatives(
   households: Animal[][],
 ): Promise<Alternatives> {
   const strips = radii.flatMap((km) =>
-    stripsAround(criteria.centre, km).map((strip) => ({ ...strip, km })),
+    stripsToRead(criteria.centre, km).map((strip) => ({ ...strip, km })),
   );
   const { bands, wests, easts } = stripValues(strips);
   const needs = households.map(packNeeds);

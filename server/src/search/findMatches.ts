@@ -5,10 +5,22 @@ import type { Match, Matcher, Matches, Position } from './matcher';
 import { namedStatement } from './namedStatement';
 import { NEEDS, OPEN, STRIPS, inReachSql, scanValues } from './scan';
 
-/** Each order as ascending keys, and the cursor's value for them. */
-const ORDERS: Record<SearchSort, { keys: string; cursor: string }> = {
-  distance: { keys: 'page.remoteness, page.id', cursor: '$remoteness::float8, $id::uuid' },
+interface Order {
+  /** What the keys need of a row, besides its place and id. */
+  columns: string[];
+  /** All ascending. */
+  keys: string;
+  cursor: string;
+}
+
+const ORDERS: Record<SearchSort, Order> = {
+  distance: {
+    columns: [],
+    keys: 'page.remoteness, page.id',
+    cursor: '$remoteness::float8, $id::uuid',
+  },
   rating: {
+    columns: ['rating_avg', 'rating_count'],
     keys: '-page.rating_avg, -page.rating_count, page.remoteness, page.id',
     cursor: '-$ratingAvg::float8, -$ratingCount::int4, $remoteness::float8, $id::uuid',
   },
@@ -19,39 +31,49 @@ const REMOTENESS = ['x', 'y', 'z']
   .map((axis) => `(${axis} - $${axis}::float8) * (${axis} - $${axis}::float8)`)
   .join(' + ');
 
+const MATCHING = '(offers & $wanted::int8)';
+
+const countSql = (test: string): string => `coalesce(sum(people) filter (where ${test}), 0)::int4`;
+
 const countsSql = <Key extends string>(keys: readonly Key[], test: (key: Key) => string): string =>
-  `json_build_object(${keys.map((key) => `'${key}', count(*) filter (where ${test(key)})`).join()})`;
+  `json_build_object(${keys.map((key) => `'${key}', ${countSql(test(key))}`).join()})`;
 
 /** SQL: from-items that give `columns` for all others within both radii who pass `only`. */
 type RowSource = (columns: string, only: string) => string;
 
-const searchSql = ({ keys, cursor }: (typeof ORDERS)[SearchSort], source: RowSource): string => `
+/*
+ * `near` can hold tens of thousands of rows, so it has as few columns as will do: `offers` is the
+ * set of open services and, in the same word's other bits, the types that each refuses. That word
+ * takes only a few hundred values, so the counts test each value rather than each caregiver.
+ */
+const searchSql = ({ columns, keys, cursor }: Order, source: RowSource): string => `
   with near as materialized (
-    select found.*, open & $wanted::int8 as matching
-    from ${source(
-      `${OPEN} as open, refused, ${REMOTENESS} as remoteness, id, rating_avg, rating_count`,
+    select found.* from ${source(
+      [`${OPEN} | refused as offers`, 'x, y, z, id', ...columns].join(),
       `${takersSql(NEEDS, String(EVERY_SERVICE))} <> 0`,
     )} found
-    where open <> 0
+  ), alike as (
+    select offers, ${MATCHING} as matching, count(*)::int4 as people from near group by offers
   ), page as (
-    select id, rating_avg, rating_count, remoteness, matching from near page
-    where matching <> 0 and ($id::uuid is null or (${keys}) > (${cursor}))
+    select ${['id, offers, remoteness', ...columns].join()}
+    from (select *, ${REMOTENESS} as remoteness from near) page
+    where ${MATCHING} <> 0 and ($id::uuid is null or (${keys}) > (${cursor}))
     order by ${keys} limit $take::int4
   )
   select
-    (count(*) filter (where matching <> 0))::int4 as total,
+    ${countSql('matching <> 0')} as total,
     json_build_object(
-      'petTypes', ${countsSql(PET_TYPES, (type) => takesTypeSql('matching', type))},
-      'services', ${countsSql(SERVICE_KINDS, (service) => holdsServiceSql('open', service))}
+      'petTypes', ${countsSql(PET_TYPES, (type) => takesTypeSql('offers', 'matching', type))},
+      'services', ${countsSql(SERVICE_KINDS, (service) => holdsServiceSql('offers', service))}
     ) as counts,
     (select coalesce(json_agg(shown order by ${keys}), '[]') from page, lateral (
-      select page.id, page.remoteness, page.rating_avg as "ratingAvg",
-        page.rating_count as "ratingCount", page.matching::text, whole.card,
+      select page.id, page.remoteness, whole.rating_avg as "ratingAvg",
+        whole.rating_count as "ratingCount", ${MATCHING}::text as matching, whole.card,
         u.display_name as "displayName", u.avatar_url as "avatarUrl", u.sample
       from users u, search_rows whole
       where u.id = page.id and whole.id = page.id
       offset 0) shown) as page
-  from near`;
+  from alike`;
 
 interface Shown extends Position, Pick<Match, 'displayName' | 'sample'> {
   /** The set of services that match, as text, since it has more bits than a JSON number. */

@@ -71,6 +71,6 @@ export const takersSql = ({ types, high, low }: Needs<string>, among: string): s
 export const holdsServiceSql = (services: string, service: ServiceKind): string =>
   `${services} & ${serviceSet((kind) => kind === service)}::int8 <> 0::int8`;
 
-/** SQL: whether any offer of the set `services` takes a pet type. */
-export const takesTypeSql = (services: string, type: PetKind): string =>
-  `(refused << ${FLAG_BIT - PET_TYPES.indexOf(type)}) & ${services} <> ${services}`;
+/** SQL: whether any offer of the set `services` takes a pet type. `refused` may have flags set. */
+export const takesTypeSql = (refused: string, services: string, type: PetKind): string =>
+  `(${refused} << ${FLAG_BIT - PET_TYPES.indexOf(type)}) & ${services} <> ${services}`;

@@ -1,12 +1,14 @@
 import { PET_TYPES, SERVICE_KINDS, offerLimits, stayOfDays } from '@nearpaw/domain';
 import type { DayRange, PetKind, ServiceKind } from '@nearpaw/domain';
-import { and, eq, gt, sql, type Column, type SQL } from 'drizzle-orm';
+import { and, eq, sql, type Column, type SQL } from 'drizzle-orm';
+import { lockNextUsers } from '../accounts/lockUsers';
 import type { Db } from '../db/database';
 import { insertAll } from '../db/insertAll';
-import { caregiverProfiles, payoutAccounts, searchRows, users } from '../db/schema';
+import { caregiverProfiles, payoutAccounts, searchRows } from '../db/schema';
 import { packBusyTimes } from './busyTimes';
+import { indexKeyOf } from './indexKey';
 import { packLimits } from './lanes';
-import { bandOf, reachOf, unitVector } from './sphere';
+import { reachOf, unitVector } from './sphere';
 
 const BATCH_SIZE = 2000;
 
@@ -77,8 +79,7 @@ async function deriveRows(tx: Db, ids: string[], now: Date): Promise<SearchRow[]
     ];
     return {
       id: profile.id,
-      band: bandOf(profile.lat),
-      lng: profile.lng,
+      ...indexKeyOf(profile, profile.serviceRadiusKm),
       ...unitVector(profile),
       reach: reachOf(profile.serviceRadiusKm),
       ...packLimits((service) => limits.get(service)),
@@ -116,14 +117,7 @@ export async function rebuildAllSearchRows(db: Db, now: Date): Promise<void> {
   let last: string | undefined;
   do {
     last = await db.transaction(async (tx) => {
-      const batch = await tx
-        .select({ id: users.id })
-        .from(users)
-        .where(last === undefined ? undefined : gt(users.id, last))
-        .orderBy(users.id)
-        .limit(BATCH_SIZE)
-        .for('no key update');
-      const ids = batch.map(({ id }) => id);
+      const ids = await lockNextUsers(tx, BATCH_SIZE, last);
       await rebuildSearchRows(tx, ids, now);
       return ids[BATCH_SIZE - 1];
     });

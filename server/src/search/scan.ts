@@ -1,8 +1,9 @@
-import { SERVICES } from '@nearpaw/domain';
-import { isBusySql, rangeText } from './busyTimes';
+import { SERVICES, type Stay } from '@nearpaw/domain';
+import { rangeText, withBusyTimesSql } from './busyTimes';
+import { stripsToRead } from './indexKey';
 import { EVERY_SERVICE, packNeeds, serviceSet, takersSql } from './lanes';
 import type { Criteria, Stays } from './matcher';
-import { reachOf, stripsAround, unitVector, type Strip } from './sphere';
+import { reachOf, unitVector, type Strip } from './sphere';
 
 /* The SQL that the search and its suggestions share, and the values of its parameters. */
 
@@ -15,7 +16,7 @@ export const STRIPS =
 /**
  * SQL: `columns` for each caregiver in a `strip` who is within both radii and passes `only`.
  * `offset 0` keeps the planner to one index range per strip, and works each column out once however
- * often it is used. The `case` keeps it from trying first the test that almost every row passes.
+ * often it is used. The `case` fixes the order of the tests, so `only` should be a cheap one.
  */
 export const inReachSql = (
   columns: string,
@@ -24,16 +25,19 @@ export const inReachSql = (
   select ${columns}
   from search_rows listed
   where listed.band = strip.band and listed.lng between strip.west and strip.east
-    and x * $x::float8 + y * $y::float8 + z * $z::float8 >= greatest(listed.reach, ${reach})
-    and case when ${only} then listed.id <> $searcherId::uuid end
+    and case when ${only}
+      then x * $x::float8 + y * $y::float8 + z * $z::float8 >= greatest(listed.reach, ${reach})
+        and listed.id <> $searcherId::uuid end
   offset 0)`;
 
-/** SQL: the set of services for which the caregiver is free. */
-export const FREE = `($bookable::int8
-  & case when ${isBusySql('$nights::tstzrange', '$nightsStart::timestamptz')}
-      then $freeDespiteNights::int8 else ${EVERY_SERVICE} end
-  & case when ${isBusySql('$days::tstzrange', '$daysStart::timestamptz')}
-      then ${NIGHTLY} else ${EVERY_SERVICE} end)`;
+/** SQL: the set of services for which the caregiver is free. Most need only the first test. */
+export const FREE = withBusyTimesSql(
+  '$spanStart::timestamptz',
+  (busy) => `case when ${busy} && $span::tstzrange
+    then case when ${busy} && $nights::tstzrange then 0 else $nightly::int8 end
+      | case when ${busy} && $days::tstzrange then 0 else $daily::int8 end
+    else $bookable::int8 end`,
+);
 
 /** SQL: what the searched household asks of an offer. */
 export const NEEDS = { types: '$types::int8', high: '$high::int8', low: '$low::int8' };
@@ -47,19 +51,26 @@ export const stripValues = (strips: Strip[]): Record<'bands' | 'wests' | 'easts'
   easts: strips.map(({ east }) => east),
 });
 
+const spanOf = (a: Stay, b: Stay): Stay => ({
+  startAt: a.startAt < b.startAt ? a.startAt : b.startAt,
+  endAt: a.endAt > b.endAt ? a.endAt : b.endAt,
+});
+
 function stayValues(stays: Stays | undefined): Record<string, unknown> {
   if (!stays) return { bookable: EVERY_SERVICE };
   const { nights, days } = stays;
-  const daily = EVERY_SERVICE ^ NIGHTLY;
-  // When one stay serves every service, a single overlap test does.
-  const ownDays = days === nights ? null : days;
+  const [one, other] = [nights ?? days, days ?? nights];
+  const span = one && other && spanOf(one, other);
+  const nightly = nights ? NIGHTLY : 0n;
+  const daily = days ? EVERY_SERVICE ^ NIGHTLY : 0n;
   return {
-    bookable: (nights ? NIGHTLY : 0n) | (days ? daily : 0n),
+    nightly,
+    daily,
+    bookable: nightly | daily,
     nights: nights && rangeText(nights),
-    nightsStart: nights?.startAt.toISOString(),
-    freeDespiteNights: days === nights ? 0n : daily,
-    days: ownDays && rangeText(ownDays),
-    daysStart: ownDays?.startAt.toISOString(),
+    days: days && rangeText(days),
+    span: span && rangeText(span),
+    spanStart: span?.startAt.toISOString(),
   };
 }
 
@@ -67,7 +78,7 @@ export function scanValues(criteria: Criteria): Record<string, unknown> {
   const { searcherId, centre, radiusKm, household, service, stays } = criteria;
   return {
     searcherId,
-    ...stripValues(stripsAround(centre, radiusKm)),
+    ...stripValues(stripsToRead(centre, radiusKm)),
     ...unitVector(centre),
     reach: reachOf(radiusKm),
     ...packNeeds(household),

@@ -12,6 +12,7 @@ import { type Person, serverForSuite, TEST_NOW } from '../testing/testServer';
 import { demoInfo } from './demoInfo';
 import { SAMPLE_CITIES } from './samples/cities';
 import { cityRows } from './samples/cityRows';
+import { sampleRequests } from './sampleRequests';
 import { seedSamples } from './seedSamples';
 
 const server = serverForSuite();
@@ -59,7 +60,7 @@ it('gives each caregiver the rating of their reviews', async () => {
 });
 
 it('gives every city results, a few for a mixed household, and ways out of none', async () => {
-  const { cities } = demoInfo(server.context);
+  const { cities } = await demoInfo(server.context)();
   expect(cities.map(({ name }) => name)).toEqual(
     expect.arrayContaining(['Berlin', 'London', 'New York City', 'Seattle', 'Sydney', 'Tokyo']),
   );
@@ -79,7 +80,7 @@ it('gives every city results, a few for a mixed household, and ways out of none'
 });
 
 it('lets you be a well-reviewed caregiver at the top of the first city', async () => {
-  const { cities, caregiverSubject } = demoInfo(server.context);
+  const { cities, caregiverSubject } = await demoInfo(server.context)();
   const { body } = await server.client().post('/auth/session', { subject: caregiverSubject });
   const { items } = await search(cities[0] as Place);
   expect(items.slice(0, 3).map(({ id }) => id)).toContain(body.user.id);
@@ -93,7 +94,28 @@ it('lets you be a well-reviewed caregiver at the top of the first city', async (
   expect(saved.status).toBe(200);
 });
 
-it('offers no cities and no caregiver in an empty demo', () => {
+it('offers no cities and no caregiver in an empty demo', async () => {
   const settings = { ...server.context.settings, DEMO_DATA: 'none' as const };
-  expect(demoInfo({ ...server.context, settings })).toEqual({ cities: [], caregiverSubject: null });
+  expect(await demoInfo({ ...server.context, settings })()).toEqual({
+    cities: [],
+    caregiverSubject: null,
+  });
+});
+
+it('sends the sample caregiver one request, and offers another sample once it is deleted', async () => {
+  const offered = demoInfo(server.context);
+  async function trySample() {
+    const subject = (await offered()).caregiverSubject;
+    return (await server.client().post('/auth/session', { subject })).body;
+  }
+  const me = server.client((await trySample()).token);
+  const ask = sampleRequests();
+  await ask(server.context);
+  await ask(server.context);
+  expect((await me.get('/bookings?role=caregiver')).body.items).toMatchObject([
+    { status: 'requested', other: { sample: true }, actions: expect.arrayContaining(['accept']) },
+  ]);
+
+  expect((await me.post('/me/deletion')).status).toBe(202);
+  expect((await trySample()).user).toMatchObject({ city: 'London', roles: ['caregiver'] });
 });

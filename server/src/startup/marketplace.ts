@@ -3,7 +3,7 @@ import { systemClock } from '../clock';
 import type { Database } from '../db/database';
 import { openPostgres } from '../db/postgres';
 import { loadGazetteer } from '../places/gazetteer';
-import { StartupProblem, type Settings } from '../settings';
+import { isProduction, StartupProblem, type Settings } from '../settings';
 import { payoutPageRoutes } from '../stand-in/processor/payoutPage';
 import { standInProcessor } from '../stand-in/processor/processor';
 import type { Setup } from './serve';
@@ -26,8 +26,18 @@ async function openDatabase({ DATABASE_URL, DATA_DIR }: Settings): Promise<Datab
   }
 }
 
+function requireFitForProduction({ DATABASE_URL, CARD_PROCESSOR }: Settings): void {
+  const problems = [
+    !DATABASE_URL && 'DATABASE_URL: production needs PostgreSQL, since a trial can lose data.',
+    !CARD_PROCESSOR &&
+      'CARD_PROCESSOR: production needs it named. The only one is stand-in, which moves no money.',
+  ].filter(Boolean);
+  if (problems.length > 0) throw new StartupProblem(problems.join('\n'));
+}
+
 /** A marketplace with real sign-in, whose data lasts. */
 export async function setUpMarketplace(settings: Settings): Promise<Setup> {
+  if (isProduction(settings)) requireFitForProduction(settings);
   const database = await openDatabase(settings);
   return {
     context: {

@@ -5,6 +5,7 @@ import type { Api, Routes } from '../http/routes';
 import { JOBS, keepRunning, type Job } from '../jobs';
 import { StartupProblem, type Settings } from '../settings';
 import { webAppRoutes } from '../web/routes';
+import { prepareDrain } from './drain';
 
 /** One way to run the server: the demo, or a marketplace. */
 export interface Setup {
@@ -33,19 +34,22 @@ async function listen(api: Api, { HOST, PORT }: Settings): Promise<string> {
   return `http://${HOST.includes(':') ? `[${HOST}]` : HOST}:${port}`;
 }
 
-/** Serves until `stopped` settles, then finishes the requests under way and closes the database. */
+/** Serves until `stopped` settles, then finishes the work under way and closes the database. */
 export async function serve(setup: Setup, stopped: Promise<void>): Promise<void> {
   const { context, extraRoutes, extraJobs, notice } = setup;
   try {
     const api = await buildApp(context, [webAppRoutes, ...extraRoutes]);
+    const drain = prepareDrain(api);
+    const stop = new AbortController();
+    let jobs: Promise<void> | undefined;
     try {
       const address = await listen(api, context.settings);
       console.log(`${notice}\nNearpaw is ready at ${address}`);
-      const stop = new AbortController();
-      void stopped.then(() => stop.abort());
-      await keepRunning([...JOBS, ...extraJobs], context, stop.signal, api.log);
+      jobs = keepRunning([...JOBS, ...extraJobs], context, stop.signal, api.log);
+      await stopped;
     } finally {
-      await api.close();
+      stop.abort();
+      await Promise.all([drain(), jobs]);
     }
   } finally {
     await context.database.close();

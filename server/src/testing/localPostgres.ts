@@ -1,9 +1,9 @@
 import { execFileSync, spawn, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
-import { chownSync, existsSync, mkdtempSync, readdirSync, rmSync } from 'node:fs';
+import { chownSync, existsSync, mkdtempSync, readdirSync, realpathSync, rmSync } from 'node:fs';
 import { createServer, type AddressInfo } from 'node:net';
 import { tmpdir } from 'node:os';
-import { delimiter, join } from 'node:path';
+import { delimiter, dirname, join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import pg from 'pg';
 
@@ -12,10 +12,12 @@ const DEBIAN_HOME = '/usr/lib/postgresql';
 /** The folder of PostgreSQL's server programs: on PATH, or where Debian keeps them. */
 export function findPostgres(): string | undefined {
   const debian = existsSync(DEBIAN_HOME) ? readdirSync(DEBIAN_HOME).sort().reverse() : [];
-  return [
+  const found = [
     ...(process.env.PATH ?? '').split(delimiter),
     ...debian.map((version) => join(DEBIAN_HOME, version, 'bin')),
   ].find((dir) => existsSync(join(dir, 'initdb')) && existsSync(join(dir, 'postgres')));
+  // Those on PATH may be links to a few of the programs.
+  return found && dirname(realpathSync(join(found, 'initdb')));
 }
 
 export async function freePort(): Promise<number> {
@@ -43,8 +45,8 @@ function serverUser(): { uid: number; gid: number } | undefined {
 export interface LocalPostgres {
   /** The address of the cluster, to which a database's name is added. */
   baseUrl: string;
-  /** Stops the server abruptly and starts it again on the same data. */
-  restart(): Promise<void>;
+  /** Stops the server abruptly, runs `meanwhile`, and starts it again on the same data. */
+  restart(meanwhile?: () => Promise<void>): Promise<void>;
   stop(): Promise<void>;
 }
 
@@ -86,8 +88,9 @@ export async function startPostgres(config: Record<string, string> = {}): Promis
   };
   return {
     baseUrl,
-    restart: async () => {
+    restart: async (meanwhile) => {
       await halt();
+      await meanwhile?.();
       server = await boot();
     },
     stop: async () => {

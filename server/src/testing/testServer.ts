@@ -10,14 +10,15 @@ import { payoutPageRoutes } from '../stand-in/processor/payoutPage';
 import { standInProcessor } from '../stand-in/processor/processor';
 import { standInRoutes } from '../stand-in/routes';
 import { settableClock, type SettableClock } from '../stand-in/settableClock';
+import { methodTable, type MethodTable } from './methodTable';
+import { signedInSocket, type SocketClient } from './socketClient';
 import { freshDatabase } from './testDatabase';
 
 /** Where every test's clock starts. */
 export const TEST_NOW = new Date('2027-03-01T09:00:00Z');
 
-type Method = 'get' | 'post' | 'put' | 'patch' | 'delete';
 export type Answer = { status: number; body: ReturnType<typeof JSON.parse> };
-export type Client = Record<Method, (url: string, body?: object) => Promise<Answer>>;
+export type Client = MethodTable<(url: string, body?: object) => Promise<Answer>>;
 export type Person = Client & { id: string; token: string };
 
 export interface TestServer {
@@ -28,6 +29,10 @@ export interface TestServer {
   client(token?: string): Client;
   /** A new account with both roles. */
   person(displayName?: string): Promise<Person>;
+  /** Its `http://` address on loopback, where it starts to listen when first asked. */
+  url(): Promise<string>;
+  /** A socket of this person's that has been told `ready`. */
+  socket(person: { token: string }): Promise<SocketClient>;
   close(): Promise<void>;
 }
 
@@ -37,13 +42,7 @@ function clientOf(api: Api, token?: string): Client {
     const reply = await api.inject({ method, url, headers, payload });
     return { status: reply.statusCode, body: reply.body ? reply.json() : undefined };
   };
-  return {
-    get: call('GET'),
-    post: call('POST'),
-    put: call('PUT'),
-    patch: call('PATCH'),
-    delete: call('DELETE'),
-  };
+  return methodTable(call);
 }
 
 /** The real app, as an empty demo, on a database of its own. */
@@ -57,13 +56,15 @@ export async function startTestServer(overrides: Partial<Context> = {}): Promise
     processor: standInProcessor(database.db),
     clock,
     gazetteer: loadGazetteer(),
-    demo: { cities: [], caregiverSubject: null },
+    demo: async () => ({ cities: [], caregiverSubject: null }),
     ...overrides,
   };
   const api = await buildApp(context, [
     payoutPageRoutes,
     ...(context.demo ? [standInRoutes(clock)] : []),
   ]);
+  let listening: Promise<string> | undefined;
+  const url = (): Promise<string> => (listening ??= api.listen({ host: '127.0.0.1', port: 0 }));
   return {
     api,
     context,
@@ -75,6 +76,8 @@ export async function startTestServer(overrides: Partial<Context> = {}): Promise
       await client.patch('/me', { displayName, roles: ['owner', 'caregiver'] });
       return { ...client, id: body.user.id, token: body.token };
     },
+    url,
+    socket: async ({ token }) => signedInSocket(await url(), token),
     close: async () => {
       await api.close();
       await context.database.close();

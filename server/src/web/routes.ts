@@ -3,12 +3,11 @@ import fastifyStatic from '@fastify/static';
 import type { FastifyRequest } from 'fastify';
 import type { Routes } from '../http/routes';
 import { WEB_DIR } from '../paths';
+import { HASHED_NAME } from './hashedName';
 
 const BASE = '/app/';
 const OPTIONS = { config: { public: true }, schema: { hide: true } };
 
-/** The export puts a hash of the content in the name of every file but the page and its icon. */
-const HASHED_NAME = /[.-][0-9a-f]{32}[.@]/;
 const FOR_GOOD = 'public, max-age=31536000, immutable';
 
 /** A screen's address has no extension. A missing file must be a 404, never the page. */

@@ -26,3 +26,11 @@ export const sessions = pgTable(
   },
   (table) => [index().on(table.userId)],
 );
+
+/** Deleted accounts of which something is still to be erased. */
+export const erasures = pgTable('erasures', {
+  userId: uuid()
+    .primaryKey()
+    .references(() => users.id),
+  tryAfter: instantColumn().notNull(),
+});
