@@ -38,4 +38,16 @@ config.cacheStores = config.cacheStores.map((store) => ({
   clear: () => store.clear(),
 }));
 
+// Xcode and Gradle both bundle through here, so this is where a store build can be stopped. A release
+// has no development server to take an address from, and both systems refuse plain http in one.
+const { getTransformOptions } = config.transformer;
+
+config.transformer.getTransformOptions = (entries, options, ...rest) => {
+  const isPhoneRelease = !options.dev && ['ios', 'android'].includes(options.platform);
+  if (isPhoneRelease && !/^https:\/\/[^\s/]/.test(process.env.NEARPAW_API_URL ?? '')) {
+    throw new Error("A release build needs NEARPAW_API_URL: your server's https:// address.");
+  }
+  return getTransformOptions(entries, options, ...rest);
+};
+
 module.exports = config;

@@ -5,6 +5,7 @@ import { AccountGate } from '@/components/auth';
 import { CrashGuard, PhoneColumn } from '@/components/shell';
 import { FeedbackProvider } from '@/components/ui';
 import { appStore } from '@/redux/appStore';
+import { standInPushGateway } from '@/stand-in/pushGateway';
 import { AccountCache } from './AccountCache';
 import { Navigator } from './Navigator';
 
@@ -17,7 +18,7 @@ export function App(): ReactElement {
             <AccountCache>
               <FeedbackProvider>
                 <AccountGate>
-                  <Navigator />
+                  <Navigator pushGateway={standInPushGateway} />
                 </AccountGate>
               </FeedbackProvider>
             </AccountCache>

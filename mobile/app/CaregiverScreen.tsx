@@ -1,7 +1,10 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { CaregiverView } from '@/components/caregiver';
+import { MessageButton } from '@/components/chat';
 import { BookButton } from '@/components/checkout';
+import { space } from '@/constants';
 import { useAccountId } from '@/hooks/useSession';
 import { canBook } from '@/lib/booking';
 import type { StackRoutes } from '@/lib/routes';
@@ -18,8 +21,24 @@ export function CaregiverScreen({ route, navigation }: Props): ReactNode {
       need={careNeedFromParams(search)}
       onBack={navigation.goBack}
       footer={(caregiver) =>
-        canBook(caregiver, accountId) && <BookButton caregiver={caregiver} search={search} />
+        caregiver.id !== accountId && (
+          <View style={styles.row}>
+            <View style={styles.half}>
+              <MessageButton userId={caregiver.id} />
+            </View>
+            {canBook(caregiver, accountId) && (
+              <View style={styles.half}>
+                <BookButton caregiver={caregiver} search={search} />
+              </View>
+            )}
+          </View>
+        )
       }
     />
   );
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  half: { flexGrow: 1, minWidth: '48%' },
+});

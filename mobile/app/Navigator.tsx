@@ -5,18 +5,24 @@ import type { ReactElement } from 'react';
 import { ScreenFrame } from '@/components/shell';
 import { useStillness } from '@/components/ui';
 import { palette } from '@/constants';
+import { useChatSync } from '@/hooks/useChatSync';
+import { useLiveConnection } from '@/hooks/useLiveConnection';
 import { useRole } from '@/hooks/useRole';
 import { pageTitle } from '@/lib/pageTitle';
+import type { PushGateway } from '@/lib/pushGateway';
 import type { StackRoutes } from '@/lib/routes';
 import { laterScreen } from './laterScreen';
 import { linkingFor } from './linking';
+import { LiveUpdates } from './LiveUpdates';
 import { RoleTabs } from './RoleTabs';
 
 const Stack = createNativeStackNavigator<StackRoutes>();
 
 const THEME = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: palette.page } };
 
-export function Navigator(): ReactElement {
+export function Navigator({ pushGateway }: { pushGateway: PushGateway }): ReactElement {
+  useLiveConnection();
+  useChatSync();
   const role = useRole();
   const animation = useStillness() ? 'fade' : 'slide_from_right';
   return (
@@ -26,6 +32,7 @@ export function Navigator(): ReactElement {
       documentTitle={{ formatter: (options) => pageTitle(options?.title) }}
     >
       <StatusBar style="light" />
+      <LiveUpdates pushGateway={pushGateway} />
       <Stack.Navigator
         screenOptions={{ headerShown: false, animation }}
         screenLayout={({ children }) => <ScreenFrame>{children}</ScreenFrame>}
@@ -48,6 +55,16 @@ export function Navigator(): ReactElement {
           options={{ title: 'Booking' }}
         />
         <Stack.Screen
+          name="Notifications"
+          component={laterScreen('InboxScreen')}
+          options={{ title: 'Notifications' }}
+        />
+        <Stack.Screen
+          name="Thread"
+          component={laterScreen('ThreadScreen')}
+          options={{ title: 'Chat' }}
+        />
+        <Stack.Screen
           name="AddPet"
           component={laterScreen('AddPetScreen')}
           options={{ title: 'Add a pet' }}
@@ -56,6 +73,16 @@ export function Navigator(): ReactElement {
           name="EditPet"
           component={laterScreen('EditPetScreen')}
           options={{ title: 'Edit pet' }}
+        />
+        <Stack.Screen
+          name="EditProfile"
+          component={laterScreen('OwnDetailsScreen')}
+          options={{ title: 'Edit profile' }}
+        />
+        <Stack.Screen
+          name="DeleteAccount"
+          component={laterScreen('DeleteAccountScreen')}
+          options={{ title: 'Delete account' }}
         />
       </Stack.Navigator>
     </NavigationContainer>

@@ -3,6 +3,7 @@ import type { ComponentType, ReactElement } from 'react';
 import { ScreenFrame } from '@/components/shell';
 import { TabBar, tabGlyph } from '@/components/ui';
 import { useRole } from '@/hooks/useRole';
+import { useUnread } from '@/hooks/useUnread';
 import { ROLE_TABS, type TabName, type TabRoutes } from '@/lib/routes';
 import { laterScreen } from './laterScreen';
 import { SearchScreen } from './tabs/SearchScreen';
@@ -27,6 +28,7 @@ const Tab = createBottomTabNavigator<TabRoutes>();
 
 export function RoleTabs(): ReactElement {
   const { home, tabs } = ROLE_TABS[useRole()];
+  const unread = useUnread('messages');
   return (
     <Tab.Navigator
       initialRouteName={home}
@@ -40,7 +42,11 @@ export function RoleTabs(): ReactElement {
           key={name}
           name={name}
           component={TABS[name].screen as ComponentType}
-          options={{ title: name, tabBarIcon: TABS[name].icon }}
+          options={{
+            title: name,
+            tabBarIcon: TABS[name].icon,
+            tabBarBadge: name === 'Chat' ? unread : undefined,
+          }}
         />
       ))}
     </Tab.Navigator>

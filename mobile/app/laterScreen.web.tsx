@@ -1,3 +1,4 @@
+import './coveredScreens.css';
 import type { ComponentType } from 'react';
 import { usePrefetch } from '@/hooks/usePrefetch';
 import { laterChunk } from '@/lib/laterChunk';

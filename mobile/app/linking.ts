@@ -27,8 +27,12 @@ const addresses: LinkingOptions<StackRoutes> = {
       Caregiver: 'caregivers/:id',
       BookingRequest: 'caregivers/:id/book',
       Booking: 'bookings/:id',
+      Thread: 'chat/:id',
+      Notifications: 'notifications',
       AddPet: 'pets/new',
       EditPet: 'pets/:id',
+      EditProfile: 'profile/edit',
+      DeleteAccount: 'profile/delete',
     },
   },
 };

@@ -1,4 +1,5 @@
 export * from './metrics';
+export * from './notificationLook';
 export * from './palette';
 export * from './roles';
 export * from './symbols';

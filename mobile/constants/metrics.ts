@@ -18,3 +18,9 @@ export const TOUCH_TARGET = 44;
 export const COLUMN_WIDTH = 480;
 
 export const MAX_TEXT_SCALE = 2;
+
+/** For headers, footers and whatever else stays put while the content scrolls. */
+export const MAX_PINNED_TEXT_SCALE = 1.4;
+
+/** For what belongs to earlier filters, while a search is slow. */
+export const OUTDATED_OPACITY = 0.3;

@@ -25,7 +25,7 @@ export const palette = {
   /** Translucent fills on the gradient. Dark, so that white text on them keeps its contrast. */
   glass: 'rgba(0, 0, 0, 0.16)',
   glassEdge: 'rgba(255, 255, 255, 0.24)',
-  watermark: 'rgba(255, 255, 255, 0.07)',
+  watermark: 'rgba(255, 255, 255, 0.06)',
   scrim: 'rgba(16, 24, 40, 0.55)',
   clear: 'transparent',
 } as const;

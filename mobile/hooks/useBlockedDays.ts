@@ -11,7 +11,11 @@ import { blockDays, readBlockedDays, unblockDays } from '@/services/listing';
 const BLOCKS_KEY = ['blocked-days'];
 
 export function useBlockedDays(): UseQueryResult<BlockedDays[]> {
-  return useQuery({ queryKey: BLOCKS_KEY, queryFn: ({ signal }) => readBlockedDays(signal) });
+  return useQuery({
+    queryKey: BLOCKS_KEY,
+    queryFn: ({ signal }) => readBlockedDays(signal),
+    meta: { keep: true },
+  });
 }
 
 /** Reads the list again after a failure too: a write whose reply was lost may have happened. */

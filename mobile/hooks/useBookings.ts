@@ -8,13 +8,12 @@ import {
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { useEffect, useRef, useState } from 'react';
+import { useState } from 'react';
 import type { Booking, BookingSummary, BookingTab, Role } from '@nearpaw/domain';
+import { refreshQueries } from '@/lib/refreshQueries';
 import { moveBooking, readBooking, readBookings, type BookingStep } from '@/services/bookings';
-
-const WAITING_POLL_MS = 5000;
-/** How often a caregiver with nothing to answer looks for new requests. */
-const IDLE_POLL_MS = 20_000;
+import { useMarkInboxRead } from './useInbox';
+import { useLiveFrames } from './useLiveFrames';
 
 const LISTS_KEY = ['bookings'];
 export const bookingKey = (id: string): string[] => ['booking', id];
@@ -26,16 +25,12 @@ function useBookingList(role: Role, tab: BookingTab, enabled = true): BookingLis
   return useInfiniteQuery({
     queryKey: [...LISTS_KEY, role, tab],
     queryFn: ({ pageParam, signal }) => readBookings(role, tab, pageParam, signal),
+    meta: { keep: true },
     initialPageParam: null as string | null,
     getNextPageParam: (page) => page.nextCursor,
     select: ({ pages }) => pages.flatMap(({ items }) => items),
     enabled,
     subscribed: useIsFocused(),
-    refetchInterval: ({ state }) => {
-      if (tab !== 'requests') return false;
-      if (state.data?.pages[0]?.items.length) return WAITING_POLL_MS;
-      return role === 'caregiver' && IDLE_POLL_MS;
-    },
   });
 }
 
@@ -48,37 +43,26 @@ export interface BookingTabs {
 
 /** Opens on Requests when some are waiting, else on Upcoming, and then stays where it is put. */
 export function useBookingTabs(role: Role): BookingTabs {
-  const cache = useQueryClient();
   const [chosen, choose] = useState<BookingTab>();
   const requests = useBookingList(role, 'requests');
   if (!chosen && !requests.isPending) choose(requests.data?.length ? 'requests' : 'upcoming');
   const tab = chosen ?? 'upcoming';
   const lists = {
     requests,
-    upcoming: useBookingList(role, 'upcoming', chosen === 'upcoming'),
+    // Asked for beside the requests, and not after them, but shown only once it is chosen.
+    upcoming: useBookingList(role, 'upcoming', tab === 'upcoming'),
     past: useBookingList(role, 'past', chosen === 'past'),
   };
 
-  // A request that stops waiting has moved to one of the other lists.
-  const waiting = requests.data?.map(({ id }) => id).join();
-  const seen = useRef(waiting);
-  useEffect(() => {
-    if (seen.current && seen.current !== waiting) {
-      void cache.invalidateQueries({ queryKey: LISTS_KEY });
-    }
-    seen.current = waiting;
-  }, [cache, waiting]);
-
-  return { tab, choose, list: lists[tab], requests };
+  return { tab, choose, list: lists[chosen ?? 'requests'], requests };
 }
 
 export function useBooking(id: string): UseQueryResult<Booking> {
   return useQuery({
     queryKey: bookingKey(id),
     queryFn: ({ signal }) => readBooking(id, signal),
+    meta: { keep: true },
     subscribed: useIsFocused(),
-    refetchInterval: ({ state: { data } }) =>
-      (data?.status === 'requested' || Boolean(data?.pendingChange)) && WAITING_POLL_MS,
   });
 }
 
@@ -94,12 +78,28 @@ export function useFreshBooking(id: string): UseMutationResult<Booking, Error, v
 /** A step can change earnings, a rating and who is free. */
 const AFFECTED_KEYS = [['payouts'], ['caregiver'], ['search']];
 
+/** Follows what the other party, the clock or another device does to any of my bookings. */
+export function useLiveBookings(): void {
+  const cache = useQueryClient();
+  useLiveFrames((frame) => {
+    if (frame.type === 'ready' || frame.type === 'account.deleted') {
+      refreshQueries(cache, [LISTS_KEY, ['booking'], ['payouts']]);
+    }
+    if (frame.type === 'booking.changed') {
+      refreshQueries(cache, [LISTS_KEY, bookingKey(frame.bookingId), ['payouts'], ['caregiver']]);
+    }
+  });
+}
+
 /** Takes a step, such as `accept`. A refusal refreshes too: it means that the screen was stale. */
 export function useBookingStep(id: string): UseMutationResult<unknown, Error, BookingStep> {
   const cache = useQueryClient();
+  const markRead = useMarkInboxRead().mutate;
   const refresh = (queryKey: string[]): Promise<void> => cache.invalidateQueries({ queryKey });
   return useMutation({
     mutationFn: (step: BookingStep) => moveBooking(id, step),
+    // Whoever answers from the list has seen the news, though they never opened the booking.
+    onSuccess: () => markRead({ refId: id }),
     onSettled: (_reply, error) => {
       for (const key of AFFECTED_KEYS) void refresh(key);
       const refreshed = Promise.all([LISTS_KEY, bookingKey(id)].map(refresh));

@@ -12,6 +12,7 @@ export function useCaregiver(id: string): UseQueryResult<PublicCaregiver> {
   return useQuery({
     queryKey: ['caregiver', id],
     queryFn: ({ signal }) => readCaregiver(id, signal),
+    meta: { keep: true },
   });
 }
 
@@ -19,6 +20,7 @@ export function useCaregiverReviews(id: string): UseInfiniteQueryResult<Review[]
   return useInfiniteQuery({
     queryKey: ['caregiver', id, 'reviews'],
     queryFn: ({ pageParam, signal }) => readReviews(id, pageParam, signal),
+    meta: { keep: true },
     initialPageParam: null as string | null,
     getNextPageParam: (page) => page.nextCursor,
     select: ({ pages }) => pages.flatMap(({ items }) => items),

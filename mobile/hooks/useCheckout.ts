@@ -43,7 +43,7 @@ export function useCheckout(caregiverId: string, onPaid: (booking: Booking) => v
   const name = `${useAccountId()}.${caregiverId}`;
   const queryKey = ['checkout', name];
   const [sheetOpen, setSheetOpen] = useState(false);
-  const kept = useQuery({ queryKey, queryFn: () => readKeptCheckout(name), staleTime: Infinity });
+  const kept = useQuery({ queryKey, queryFn: () => readKeptCheckout(name), staleTime: 'static' });
   const checkout = kept.data ?? null;
 
   const remember = (next: Checkout | null): Promise<void> => {

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import type { TextInput } from 'react-native';
 import type { z } from 'zod';
 
 type TextName<Values> = { [K in keyof Values]: string extends Values[K] ? K : never }[keyof Values];
@@ -15,8 +16,9 @@ export interface Form<Values, Output> {
     value: string;
     error: string | undefined;
     onChangeText(text: string): void;
+    ref(input: TextInput | null): void;
   };
-  /** Calls `onValid` with the schema's output, or shows the errors. */
+  /** Calls `onValid` with the schema's output, or shows the errors and goes to the first. */
   submit(onValid: (output: Output) => void): void;
 }
 
@@ -28,6 +30,7 @@ export function useForm<Values extends object, Output>(
   const [start] = useState(initial);
   const [values, setValues] = useState(initial);
   const [submitted, setSubmitted] = useState(false);
+  const [inputs] = useState(() => new Map<PropertyKey, TextInput | null>());
 
   const result = schema.safeParse(values);
   const errors: Form<Values, Output>['errors'] = {};
@@ -36,6 +39,14 @@ export function useForm<Values extends object, Output>(
   }
   const set = (name: keyof Values, value: unknown): void =>
     setValues((before) => ({ ...before, [name]: value }));
+
+  // On a small screen the field at fault may be out of view, and the button would seem dead.
+  const refuse = ({ issues }: z.ZodError): void => {
+    setSubmitted(true);
+    const [, first] =
+      [...inputs].find(([name]) => issues.some(({ path }) => path[0] === name)) ?? [];
+    first?.focus();
+  };
 
   return {
     values,
@@ -46,7 +57,8 @@ export function useForm<Values extends object, Output>(
       value: values[name] as string,
       error: errors[name],
       onChangeText: (text) => set(name, text),
+      ref: (input) => void inputs.set(name, input),
     }),
-    submit: (onValid) => (result.success ? onValid(result.data) : setSubmitted(true)),
+    submit: (onValid) => (result.success ? onValid(result.data) : refuse(result.error)),
   };
 }

@@ -1,10 +1,12 @@
 import { keepPreviousData, skipToken, useQuery, useQueryClient } from '@tanstack/react-query';
+import type { QueryClient } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { publicPoint } from '@nearpaw/domain';
 import type { Listing, ListingInput, NearestPlace, ServiceKind } from '@nearpaw/domain';
 import { DRAFT_FIELDS, checkDraft, draftOf, hasPrices, inCurrency } from '@/lib/listing';
 import type { DraftErrors, DraftField, ListingDraft, OfferDraft } from '@/lib/listing';
 import { placeAt } from '@/services/places';
+import { usePhotoUploads, type PhotoUploads } from './usePhotoUploads';
 
 const DRAFT_KEY = ['listing-draft'];
 
@@ -15,6 +17,8 @@ export interface ListingForm {
   dirty: boolean;
   /** The town at the pin, and its country's currency. */
   nearby: NearestPlace | undefined;
+  /** Each joins the photos as it arrives. */
+  uploads: PhotoUploads;
   edit(changes: Partial<ListingDraft>): void;
   editOffer(kind: ServiceKind, changes: Partial<OfferDraft>): void;
   changeCurrency(currency: string): void;
@@ -26,23 +30,27 @@ export interface ListingForm {
 }
 
 /** Parked in the account's cache, so that it outlives a switch of role but not the session. */
-function useKeptDraft() {
+function useKeptDraft(saved: ListingDraft) {
   const cache = useQueryClient();
   const [draft, setDraft] = useState(
     () => cache.getQueryData<ListingDraft | null>(DRAFT_KEY) ?? null,
   );
+  const edited = draft !== null && JSON.stringify(draft) !== JSON.stringify(saved);
   useEffect(() => {
     cache.setQueryDefaults(DRAFT_KEY, { gcTime: Infinity });
-    cache.setQueryData(DRAFT_KEY, draft);
-  }, [cache, draft]);
-  return [draft, setDraft] as const;
+    cache.setQueryData(DRAFT_KEY, edited ? draft : null);
+  }, [cache, draft, edited]);
+  return { draft, setDraft, edited };
 }
+
+export const hasUnsavedListing = (cache: QueryClient): boolean =>
+  Boolean(cache.getQueryData(DRAFT_KEY));
 
 /** Shows the saved listing until the first edit. From then on, no refetch touches the form. */
 export function useListingForm(listing: Listing | null): ListingForm {
-  const [draft, setDraft] = useKeptDraft();
   const [failed, setFailed] = useState<{ published: boolean }>();
   const saved = draftOf(listing);
+  const { draft, setDraft, edited } = useKeptDraft(saved);
   const typed = draft ?? saved;
 
   const point = typed.area && publicPoint(typed.area.point);
@@ -52,8 +60,7 @@ export function useListingForm(listing: Listing | null): ListingForm {
     placeholderData: keepPreviousData,
   });
   const values = { ...typed, currency: typed.currency ?? nearby?.currency };
-  const checked = (published: boolean) =>
-    checkDraft(values, { published, photoUrls: listing?.photoUrls ?? [] });
+  const checked = (published: boolean) => checkDraft(values, published);
 
   const change = (next: (now: ListingDraft) => ListingDraft): void =>
     setDraft((now) => {
@@ -62,11 +69,16 @@ export function useListingForm(listing: Listing | null): ListingForm {
       return hasPrices(after) ? { ...after, currency: after.currency ?? values.currency } : after;
     });
 
+  const uploads = usePhotoUploads((url) =>
+    change((now) => ({ ...now, photoUrls: [...now.photoUrls, url] })),
+  );
+
   return {
     values,
     nearby,
+    uploads,
     errors: failed ? checked(failed.published).errors : {},
-    dirty: JSON.stringify(typed) !== JSON.stringify(saved),
+    dirty: edited || uploads.status === 'sending',
     edit: (changes) => change((now) => ({ ...now, ...changes })),
     editOffer: (kind, changes) =>
       change((now) => ({
@@ -82,6 +94,7 @@ export function useListingForm(listing: Listing | null): ListingForm {
     settle: () => setDraft((now) => (now === draft ? null : now)),
     discard: () => {
       setDraft(null);
+      uploads.drop();
       setFailed(undefined);
     },
   };

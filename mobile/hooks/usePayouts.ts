@@ -19,6 +19,7 @@ export function usePayouts(watching = false): UseInfiniteQueryResult<Payouts> {
   return useInfiniteQuery({
     queryKey: PAYOUTS_KEY,
     queryFn: ({ pageParam, signal }) => readPayouts(pageParam, signal),
+    meta: { keep: true },
     initialPageParam: null as string | null,
     getNextPageParam: (page) => page.nextCursor,
     select: ({ pages }) =>

@@ -20,6 +20,8 @@ export interface RequestSetting {
   searchedZone?: string;
 }
 
+export type RequestPart = 'pets' | 'when' | 'note';
+
 export interface RequestForm {
   now: Date;
   offer: PublicOffer;
@@ -39,7 +41,8 @@ export interface RequestForm {
   setNote: (note: string) => void;
   /** Set while nothing is wrong. */
   wish?: BookingWish;
-  showProblems: () => void;
+  /** Gives the first part of the form that is at fault. */
+  showProblems: () => RequestPart;
 }
 
 /** The Booking Request's values, starting from the search, with the price that they come to. */
@@ -115,6 +118,9 @@ export function useRequestForm(setting: RequestSetting): RequestForm {
     setVisits,
     setNote,
     wish,
-    showProblems: () => setSubmitted(true),
+    showProblems: () => {
+      setSubmitted(true);
+      return problems.pets ? 'pets' : times ? 'note' : 'when';
+    },
   };
 }

@@ -23,6 +23,7 @@ export function useSavedPets(): UseQueryResult<SavedPet[]> {
   return useQuery({
     queryKey: PETS_KEY,
     queryFn: ({ signal }) => readPets(signal),
+    meta: { keep: true },
     staleTime: STALE_MS,
   });
 }

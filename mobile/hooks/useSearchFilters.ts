@@ -7,10 +7,14 @@ import type { SearchFilters, SearchLinkParams } from '@/lib/search';
 import { keepLastSearch, readLastSearch } from '@/services/search';
 import { useAccountId } from './useSession';
 
-export type EditFilters = (edit: (filters: SearchFilters) => SearchFilters) => void;
+export type FilterChange = (filters: SearchFilters) => SearchFilters;
+export type EditFilters = (change: FilterChange) => void;
 
 /** Long enough for the results to be drawn before the navigators are. */
 const MIRROR_AFTER_MS = 250;
+
+/** Links that this hook wrote. One can come back after a later tap, and must not undo it. */
+const ownLinks = new WeakSet<SearchLinkParams>();
 
 const opened = (params: SearchLinkParams): SearchFilters =>
   withoutPastDates(filtersFromParams(params), new Date());
@@ -37,7 +41,8 @@ export function useSearchFilters(
   const [seenLink, setSeenLink] = useState(link);
   if (link !== seenLink) {
     setSeenLink(link);
-    if (link && holdsSearch(link) && !mirrors(link, filters)) setFilters(opened(link));
+    if (link && !ownLinks.has(link) && holdsSearch(link) && !mirrors(link, filters))
+      setFilters(opened(link));
   }
 
   const edit = useCallback<EditFilters>(
@@ -56,10 +61,11 @@ export function useSearchFilters(
 
   useEffect(() => {
     if (!filters || mirrors(link, filters)) return undefined;
-    const timer = setTimeout(
-      () => navigation.replaceParams(filterParams(filters)),
-      MIRROR_AFTER_MS,
-    );
+    const timer = setTimeout(() => {
+      const params = filterParams(filters);
+      ownLinks.add(params);
+      navigation.replaceParams(params);
+    }, MIRROR_AFTER_MS);
     return () => clearTimeout(timer);
   }, [filters, link, navigation]);
 

@@ -8,6 +8,7 @@ export function useServerInfo(): UseQueryResult<ServerInfo> {
   return useQuery({
     queryKey: ['server-info'],
     queryFn: ({ signal }) => readServerInfo(signal),
+    meta: { keep: true },
     staleTime: STALE_MS,
   });
 }

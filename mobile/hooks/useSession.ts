@@ -1,22 +1,25 @@
-import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { onlineManager, useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useDispatch, useSelector } from 'react-redux';
-import type { SignedIn } from '@nearpaw/domain';
-import { deviceKey, keepDeviceKey } from '@/lib/deviceKey';
+import { deviceKey, keepDeviceKey, keptDeviceKey } from '@/lib/deviceKey';
 import { forgetLink } from '@/lib/openedLink';
 import type { DeviceState } from '@/redux/appStore';
-import { signedIn, signedOut } from '@/redux/session';
+import { signedIn, signedOut, type Session } from '@/redux/session';
 import { closeSession, openSession } from '@/services/accounts';
+import { useAccount } from './useAccount';
 
 type SignInWay =
   { by: 'device' } | { by: 'recoveryKey'; key: string } | { by: 'sample'; subject: string };
 
-async function signInBy(way: SignInWay): Promise<SignedIn> {
-  if (way.by === 'device') return openSession({ deviceKey: deviceKey() });
-  if (way.by === 'sample') return openSession({ subject: way.subject });
-  const session = await openSession({ deviceKey: way.key, existingOnly: true });
+async function signInBy(way: SignInWay): Promise<Session> {
+  const key = way.by === 'device' ? deviceKey() : way.by === 'recoveryKey' ? way.key : undefined;
+  const { token, user } = await openSession(
+    way.by === 'sample'
+      ? { subject: way.subject }
+      : { deviceKey: key, existingOnly: way.by === 'recoveryKey' },
+  );
   // Only now: a mistyped key must not replace the one that opens this device's account.
-  keepDeviceKey(way.key);
-  return session;
+  if (key) keepDeviceKey(key);
+  return { token, accountId: user.id, deviceKey: key };
 }
 
 /** Undefined while signed out. */
@@ -24,11 +27,28 @@ export function useAccountId(): string | undefined {
   return useSelector((state: DeviceState) => state.session?.accountId);
 }
 
-export function useSignIn(): UseMutationResult<SignedIn, Error, SignInWay> {
+/** The key that opens the signed-in account. Null for the demo's sample accounts. */
+export function useRecoveryKey(): string | null {
+  const openedBy = useSelector((state: DeviceState) => state.session?.deviceKey);
+  const hasKey = useAccount().data?.hasRecoveryKey;
+  // A session that was stored without its key was opened by the device's.
+  return openedBy ?? (hasKey ? keptDeviceKey() : null);
+}
+
+export function useJustDeleted(): boolean {
+  return useSelector((state: DeviceState) => state.justDeleted);
+}
+
+/** How many chat messages would be lost with the session. */
+export function useUnsentCount(): number {
+  return useSelector((state: DeviceState) => state.outbox.length);
+}
+
+export function useSignIn(): UseMutationResult<Session, Error, SignInWay> {
   const dispatch = useDispatch();
   return useMutation({
     mutationFn: signInBy,
-    onSuccess: ({ token, user }) => dispatch(signedIn({ token, accountId: user.id })),
+    onSuccess: (session) => dispatch(signedIn(session)),
   });
 }
 
@@ -36,7 +56,12 @@ export function useSignIn(): UseMutationResult<SignedIn, Error, SignInWay> {
 export function useSignOut(): UseMutationResult<unknown, Error, void> {
   const dispatch = useDispatch();
   return useMutation({
-    mutationFn: closeSession,
+    mutationFn: async () => {
+      const told = closeSession();
+      // Offline, the answer could take the whole time-out not to come.
+      if (onlineManager.isOnline()) await told;
+      else told.catch(() => undefined);
+    },
     onSettled: () => {
       dispatch(signedOut());
       forgetLink();

@@ -1,8 +1,18 @@
 import { QueryClient } from '@tanstack/react-query';
-import { RequestError } from './api';
+import { OfflineError, RequestError } from './api';
 
+declare module '@tanstack/react-query' {
+  interface Register {
+    /** `keep` stores a query's data on the device, to show offline. The data must be plain JSON. */
+    queryMeta: { keep?: true };
+  }
+}
+
+/** A time-out too: a read that an outage left hanging is not refetched when the server is back. */
 const worthRetrying = (failures: number, error: Error): boolean =>
-  failures < 1 && !(error instanceof RequestError && error.refused);
+  failures < 1 &&
+  !(error instanceof OfflineError) &&
+  !(error instanceof RequestError && error.refused);
 
 /**
  * `networkMode: 'always'` makes a request without a connection fail with a message. By default it
@@ -11,7 +21,7 @@ const worthRetrying = (failures: number, error: Error): boolean =>
 export const newQueryClient = (): QueryClient =>
   new QueryClient({
     defaultOptions: {
-      queries: { networkMode: 'always', refetchOnReconnect: true, retry: worthRetrying },
+      queries: { networkMode: 'always', refetchOnReconnect: 'always', retry: worthRetrying },
       mutations: { networkMode: 'always' },
     },
   });

@@ -27,9 +27,13 @@ export type StackRoutes = {
   Caregiver: { id: string } & LinkParams;
   BookingRequest: { id: string } & LinkParams;
   Booking: { id: string };
+  Notifications: undefined;
+  Thread: { id: string };
   /** `animals` fills in a searched animal's type and weight. */
   AddPet: LinkParams | undefined;
   EditPet: { id: string };
+  EditProfile: undefined;
+  DeleteAccount: undefined;
 };
 
 declare global {

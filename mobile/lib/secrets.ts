@@ -1,4 +1,9 @@
-import { deleteItemAsync, getItem, setItem } from 'expo-secure-store';
+import {
+  deleteItemAsync,
+  getItem,
+  setItem,
+  WHEN_UNLOCKED_THIS_DEVICE_ONLY,
+} from 'expo-secure-store';
 
 type SecretName = 'session' | 'deviceKey';
 
@@ -8,4 +13,11 @@ export interface Secrets {
   erase(name: SecretName): Promise<void>;
 }
 
-export const secrets: Secrets = { read: getItem, write: setItem, erase: deleteItemAsync };
+/** No iOS backup can carry these to another phone. That is what the recovery key is for. */
+const STAYS_HERE = { keychainAccessible: WHEN_UNLOCKED_THIS_DEVICE_ONLY };
+
+export const secrets: Secrets = {
+  read: getItem,
+  write: (name, value) => setItem(name, value, STAYS_HERE),
+  erase: deleteItemAsync,
+};

@@ -1,4 +1,10 @@
-import type { Account, AccountInput, SignedIn, SignInInput } from '@nearpaw/domain';
+import type {
+  Account,
+  AccountInput,
+  DeletionOutlook,
+  SignedIn,
+  SignInInput,
+} from '@nearpaw/domain';
 import { api } from '@/lib/api';
 
 export const openSession = (input: SignInInput): Promise<SignedIn> =>
@@ -9,3 +15,8 @@ export const closeSession = (): Promise<void> => api.delete('/auth/session');
 export const readAccount = (signal: AbortSignal): Promise<Account> => api.get('/me', { signal });
 
 export const changeAccount = (input: AccountInput): Promise<Account> => api.patch('/me', input);
+
+export const readDeletionOutlook = (signal: AbortSignal): Promise<DeletionOutlook> =>
+  api.get('/me/deletion', { signal });
+
+export const requestDeletion = (): Promise<unknown> => api.post('/me/deletion');

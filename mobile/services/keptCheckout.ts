@@ -12,3 +12,10 @@ export const keepCheckout = (name: string, checkout: Checkout | null): Promise<v
   checkout?.unsettledMethod
     ? AsyncStorage.setItem(keyOf(name), JSON.stringify(checkout))
     : AsyncStorage.removeItem(keyOf(name));
+
+/** These outlive a session, since the payment does, so a deletion has to remove them itself. */
+export async function forgetKeptCheckouts(accountId: string): Promise<void> {
+  const keys = await AsyncStorage.getAllKeys();
+  const own = keys.filter((key) => key.startsWith(keyOf(accountId)));
+  await Promise.all(own.map((key) => AsyncStorage.removeItem(key)));
+}

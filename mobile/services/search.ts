@@ -1,5 +1,5 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { SearchResults } from '@nearpaw/domain';
+import { accountStorage } from '@/lib/accountStorage';
 import { api } from '@/lib/api';
 import type { SearchLinkParams } from '@/lib/search';
 
@@ -12,18 +12,14 @@ export function findCaregivers(
   return api.get(`/caregivers/search?${query}${after}`, { signal });
 }
 
-const lastSearchKey = (accountId: string): string => `last-search:${accountId}`;
+const LAST_SEARCH = 'last-search';
 
 /** Kept in the link's form, so that one tolerant reader serves both. Empty when unreadable. */
 export async function readLastSearch(accountId: string): Promise<SearchLinkParams> {
-  try {
-    return JSON.parse((await AsyncStorage.getItem(lastSearchKey(accountId))) ?? '{}') ?? {};
-  } catch {
-    return {};
-  }
+  return (await accountStorage(accountId).read(LAST_SEARCH)) ?? {};
 }
 
 /** Full storage costs only the convenience of starting where the owner left off. */
-export function keepLastSearch(accountId: string, params: SearchLinkParams): Promise<void> {
-  return AsyncStorage.setItem(lastSearchKey(accountId), JSON.stringify(params)).catch(() => {});
+export async function keepLastSearch(accountId: string, params: SearchLinkParams): Promise<void> {
+  await accountStorage(accountId).write(LAST_SEARCH, params);
 }

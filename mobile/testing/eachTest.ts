@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { configure } from '@testing-library/react-native';
 import { placePhone } from './fakes/location';
+import { takeStrays } from './fakes/network';
 import { keychain } from './fakes/secureStore';
 
 configure({ asyncUtilTimeout: 30_000 });
@@ -13,4 +14,7 @@ beforeEach(async () => {
   await AsyncStorage.clear();
 });
 
-afterEach(() => jest.useRealTimers());
+afterEach(() => {
+  jest.useRealTimers();
+  expect({ requestsOutsideOurServer: takeStrays() }).toEqual({ requestsOutsideOurServer: [] });
+});

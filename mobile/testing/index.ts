@@ -1,2 +1,4 @@
 export * from './app';
+export * from './crashes';
+export * from './outage';
 export * from './server';

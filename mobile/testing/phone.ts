@@ -1,12 +1,16 @@
 // What a phone provides and Node lacks. Everything above these modules is the real app.
 import 'react-native-gesture-handler/jestSetup';
-import { WebSocket } from 'ws';
+import { phoneFetch, PhoneXhr } from './fakes/network';
+import { PhoneSocket } from './fakes/socket';
 
-Object.assign(globalThis, { WebSocket });
+Object.assign(globalThis, { fetch: phoneFetch, WebSocket: PhoneSocket, XMLHttpRequest: PhoneXhr });
 
 jest.mock('expo-secure-store', () => require('./fakes/secureStore'));
 jest.mock('expo-location', () => require('./fakes/location'));
+jest.mock('expo-image-picker', () => require('./fakes/photoLibrary'));
+jest.mock('expo-image-manipulator', () => require('./fakes/photoLibrary'));
 jest.mock('react-native-maps', () => require('./fakes/maps'));
+jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
 jest.mock('expo-crypto', () => {
   const { randomFillSync, randomUUID } = require('node:crypto');
   return { getRandomValues: randomFillSync, randomUUID };
@@ -19,9 +23,7 @@ jest.mock('expo-constants', () => ({
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
-jest.mock('@react-native-community/netinfo', () =>
-  require('@react-native-community/netinfo/jest/netinfo-mock'),
-);
+jest.mock('@react-native-community/netinfo', () => require('./fakes/netInfo'));
 jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,

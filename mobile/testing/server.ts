@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import type { AccountInput } from '@nearpaw/domain';
+import { WebSocket } from 'ws';
+import type { AccountInput, GeoPoint } from '@nearpaw/domain';
 
 const realFetch = globalThis.fetch;
 
@@ -31,6 +32,42 @@ export async function newPerson(
 }
 export type Person = Awaited<ReturnType<typeof newPerson>>;
 
+type ListingChanges = GeoPoint & { areaLabel: string; maxWeightKg?: number; offers?: object[] };
+
+/** A fresh caregiver who can be booked: by default, to board dogs for €30 a night. */
+export async function newCaregiver(account: AccountInput, listing: ListingChanges) {
+  const caregiver = await newPerson({ roles: ['caregiver'], ...account });
+  await caregiver.call('POST', '/stand-in/payouts/ready', {});
+  await caregiver.call('PUT', '/me/caregiver', {
+    bio: 'A sample listing.',
+    experienceYears: 3,
+    photoUrls: [],
+    serviceRadiusKm: 20,
+    petTypes: ['dog'],
+    maxWeightKg: 40,
+    published: true,
+    offers: [{ kind: 'boarding', priceCents: 3000, currency: 'EUR' }],
+    ...listing,
+  });
+  return caregiver;
+}
+
+/** Sends messages from another device. Settles once all are saved. */
+export const writeAs = (author: Person, threadId: string, texts: string[]) =>
+  new Promise<void>((saved) => {
+    const socket = new WebSocket(`${process.env.NEARPAW_API_URL!.replace('http', 'ws')}/ws`);
+    const send = (frame: object) => socket.send(JSON.stringify(frame));
+    socket.on('open', () => {
+      send({ type: 'auth', token: author.token });
+      for (const text of texts)
+        send({ type: 'message.send', threadId, clientId: randomUUID(), text });
+    });
+    socket.on('message', (data) => {
+      if (JSON.parse(String(data)).message?.text === texts.at(-1)) socket.close();
+    });
+    socket.on('close', () => saved());
+  });
+
 let intercepted: jest.SpyInstance | undefined;
 afterEach(() => intercepted?.mockRestore());
 
@@ -47,6 +84,12 @@ export function interceptOnce(
   });
   intercepted = spy;
 }
+
+/** Resolves once the app has had the answer to its next request that starts like this. */
+export const answered = (request: string) =>
+  new Promise<RequestInit>((done) =>
+    interceptOnce(request, (init, url) => realFetch(url, init).finally(() => done(init))),
+  );
 
 export const noConnection = () => Promise.reject(new TypeError('Network request failed'));
 

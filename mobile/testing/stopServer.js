@@ -1,1 +1,1 @@
-module.exports = () => void globalThis.demoServer.kill();
+module.exports = () => globalThis.demoServer.stop();

@@ -1,15 +1,6 @@
 import type { ReactElement } from 'react';
-import { TabHeader } from '@/components/shell';
-import { Notice, Screen } from '@/components/ui';
+import { ThreadList } from '@/components/chat';
 
 export function ChatScreen(): ReactElement {
-  return (
-    <Screen header={<TabHeader title="Chat" />}>
-      <Notice
-        icon="chat-outline"
-        title="No messages yet"
-        message="Conversations between owners and caregivers will show here."
-      />
-    </Screen>
-  );
+  return <ThreadList />;
 }

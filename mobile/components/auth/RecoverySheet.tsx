@@ -3,7 +3,7 @@ import { signInInput } from '@nearpaw/domain';
 import { Banner, Button, Field, Sheet } from '@/components/ui';
 import { useForm } from '@/hooks/useForm';
 import { useSignIn } from '@/hooks/useSession';
-import { hasDeviceKey } from '@/lib/deviceKey';
+import { keptDeviceKey } from '@/lib/deviceKey';
 
 const recoveryInput = signInInput.required({ deviceKey: true });
 
@@ -37,7 +37,7 @@ export function RecoverySheet({ open, onClose }: Props): ReactElement {
         {...form.field('deviceKey')}
       />
       {signIn.error && <Banner kind="error" message={signIn.error.message} />}
-      {open && hasDeviceKey() && (
+      {open && keptDeviceKey() !== null && (
         <Banner
           kind="warning"
           message="This replaces the key on this device. To open its present account again, you will need that account’s recovery key."

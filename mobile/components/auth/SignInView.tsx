@@ -1,15 +1,16 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SERVICE_KINDS } from '@nearpaw/domain';
-import { Banner, BrandMark, Button, IconBadge, Txt } from '@/components/ui';
+import { Banner, BrandMark, Button, IconBadge, OfflineBanner, Txt } from '@/components/ui';
 import { serviceLook, space, TOUCH_TARGET } from '@/constants';
 import { useServerInfo } from '@/hooks/useServerInfo';
-import { useSignIn } from '@/hooks/useSession';
+import { useJustDeleted, useSignIn } from '@/hooks/useSession';
 import { Entrance } from './Entrance';
 import { RecoverySheet } from './RecoverySheet';
 
 export function SignInView(): ReactElement {
   const signIn = useSignIn();
+  const justDeleted = useJustDeleted();
   const subject = useServerInfo().data?.demo?.caregiverSubject;
   const [recovering, setRecovering] = useState(false);
   const waitingFor = signIn.isPending ? signIn.variables.by : undefined;
@@ -30,6 +31,8 @@ export function SignInView(): ReactElement {
           ))}
         </View>
       </View>
+      {justDeleted && <Banner kind="success" message="Your account has been deleted" />}
+      <OfflineBanner message="Signing in needs a connection." />
       {signIn.error && <Banner kind="error" message={signIn.error.message} />}
       <Button
         label="Sign in"

@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { accountInput, type Account } from '@nearpaw/domain';
-import { Banner, BrandMark, Button, Field, Txt } from '@/components/ui';
+import { Banner, BrandMark, Button, Field, OfflineBanner, Txt } from '@/components/ui';
 import { space } from '@/constants';
 import { useChangeAccount } from '@/hooks/useAccount';
 import { useForm } from '@/hooks/useForm';
 import { useSignOut } from '@/hooks/useSession';
+import { CITY_FIELD, NAME_FIELD } from './accountFields';
 import { Entrance } from './Entrance';
 import { RoleChoice } from './RoleChoice';
 
@@ -31,25 +32,21 @@ export function WelcomeView({ account }: { account: Account }): ReactElement {
         onChoose={(role) => form.set('roles', [role])}
       />
       <Field
-        label="Your name"
-        hint="Shown on your bookings, messages and reviews."
-        autoComplete="name"
-        autoCapitalize="words"
+        {...NAME_FIELD}
         returnKeyType="done"
         onSubmitEditing={submit}
         {...form.field('displayName')}
       />
       <Field
-        label="City (optional)"
-        autoCapitalize="words"
-        textContentType="addressCity"
+        {...CITY_FIELD}
         returnKeyType="done"
         onSubmitEditing={submit}
         {...form.field('city')}
       />
       <View style={styles.foot}>
+        <OfflineBanner message="Setting up your account needs a connection." />
         {change.error && <Banner kind="error" message={change.error.message} />}
-        <Button label="Continue" busy={change.isPending} onPress={submit} />
+        <Button label="Continue" needsConnection busy={change.isPending} onPress={submit} />
         <Button
           compact
           variant="quiet"

@@ -1,1 +1,2 @@
 export { AccountGate } from './AccountGate';
+export { CITY_FIELD, NAME_FIELD } from './accountFields';

@@ -41,6 +41,7 @@ export function ActionButtons({ booking, compact, changeId, children }: Props): 
           label={row.label}
           variant={row.variant}
           compact={compact}
+          needsConnection
           busy={isPending && variables.path === pathOf(row.step)}
           disabled={isPending && variables.path !== pathOf(row.step)}
           onPress={() => void run(row)}

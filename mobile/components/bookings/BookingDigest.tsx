@@ -9,18 +9,32 @@ import { countOf, listText } from '@/lib/search';
 import { amountOf } from './moneyWords';
 import { STATUS_LOOK } from './statusLook';
 
-const careText = ({ service, units, unit, pets }: BookingSummary): string =>
-  `${SERVICES[service].label} for ${listText(pets.map(({ name }) => name))} · ${countOf(units, UNIT_NOUN[unit])}`;
+const PAYMENT_FAILED = 'Payment failed';
 
-/** The digest as one sentence, for a screen reader. */
+/** The pets of an owner who has deleted their account are only counted. */
+const petsText = ({ pets }: BookingSummary): string =>
+  pets.every(({ name }) => name)
+    ? listText(pets.map(({ name }) => name))
+    : countOf(pets.length, 'pet');
+
+const careText = (booking: BookingSummary): string =>
+  `${SERVICES[booking.service].label} for ${petsText(booking)} · ${countOf(booking.units, UNIT_NOUN[booking.unit])}`;
+
+const changeText = ({ pendingChange, other }: BookingSummary): string | null =>
+  pendingChange && (pendingChange.proposedBy === other.id ? 'Needs answer' : 'Change sent');
+
+/** The digest as one sentence, for a screen reader: the words that show, in their order. */
 export function digestSpeech(booking: BookingSummary): string {
   const money = amountOf(booking);
   return [
     booking.other.displayName,
     STATUS_LOOK[booking.status].label,
+    changeText(booking),
+    booking.paymentFailed && PAYMENT_FAILED,
+    booking.other.sample && 'sample',
+    money && `${money.amount} ${money.caption}`,
     careText(booking),
     stayText(booking),
-    money && `${money.amount} ${money.caption}`,
   ]
     .filter(Boolean)
     .join(', ');
@@ -29,15 +43,20 @@ export function digestSpeech(booking: BookingSummary): string {
 /** Who, what, when and how much: the top of a booking's card and of its screen. */
 export function BookingDigest({ booking }: { booking: BookingSummary }): ReactElement {
   const { displayName, avatarUrl, sample } = booking.other;
+  const change = changeText(booking);
   const money = amountOf(booking);
   return (
     <View style={styles.digest}>
       <View style={styles.top}>
         <Avatar name={displayName} uri={avatarUrl && serverUrl(avatarUrl)} />
         <View style={styles.who}>
-          <Txt bold>{displayName}</Txt>
+          <Txt bold numberOfLines={2}>
+            {displayName}
+          </Txt>
           <View style={styles.pills}>
             <StatusPill {...STATUS_LOOK[booking.status]} />
+            {change && <StatusPill label={change} tone="waiting" />}
+            {booking.paymentFailed && <StatusPill label={PAYMENT_FAILED} tone="error" />}
             {sample && <StatusPill label="Sample" tone="neutral" />}
           </View>
         </View>

@@ -29,6 +29,7 @@ export function BookingFooter({ booking }: { booking: Booking }): ReactElement {
           <Button
             key={action}
             {...{ label, variant }}
+            needsConnection
             onPress={() => setOpened(action)}
             style={ROW_BUTTON}
           />

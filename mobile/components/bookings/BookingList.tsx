@@ -1,49 +1,24 @@
-import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { BookingTab, Role } from '@nearpaw/domain';
 import { TabHeader } from '@/components/shell';
-import { BoneRows, Notice, QueryView, Screen, Segments } from '@/components/ui';
+import { BoneRows, QueryView, Screen, Segments } from '@/components/ui';
 import { space } from '@/constants';
 import { useBookingTabs } from '@/hooks/useBookings';
 import { useRole } from '@/hooks/useRole';
+import { loadMore } from '@/lib/loadMore';
 import { BookingCard } from './BookingCard';
-
-const EMPTY: Record<BookingTab, { title: string } & Record<Role, string>> = {
-  upcoming: {
-    title: 'Nothing coming up',
-    owner: 'A booking shows here once its caregiver accepts.',
-    caregiver: 'A request shows here once you accept it.',
-  },
-  requests: {
-    title: 'No requests waiting',
-    owner: 'A request stays here until the caregiver answers, within 24 hours.',
-    caregiver: 'Owners nearby can send you one while your listing is published.',
-  },
-  past: {
-    title: 'No past bookings',
-    owner: 'Completed, declined and cancelled bookings are kept here.',
-    caregiver: 'Completed, declined and cancelled bookings are kept here.',
-  },
-};
-
-const NEXT_STEP = {
-  owner: { label: 'Find a caregiver', screen: 'Search' },
-  caregiver: { label: 'Open your listing', screen: 'Listing' },
-} as const;
+import { NoBookings } from './NoBookings';
 
 // A new request goes to the top, and has to be seen there.
 const FREE_POSITION = { disabled: true };
 
 export function BookingList(): ReactElement {
-  const navigation = useNavigation();
   const role = useRole();
   const { tab, choose, list, requests } = useBookingTabs(role);
   const [pulled, setPulled] = useState(false);
   const waiting = requests.data?.length;
   const count = waiting ? ` (${waiting}${requests.hasNextPage ? '+' : ''})` : '';
-  const { label, screen } = NEXT_STEP[role];
 
   const refresh = (): void => {
     setPulled(true);
@@ -74,11 +49,10 @@ export function BookingList(): ReactElement {
             <QueryView
               query={list}
               empty={
-                <Notice
-                  icon="calendar-check-outline"
-                  title={EMPTY[tab].title}
-                  message={EMPTY[tab][role]}
-                  action={{ label, onPress: () => navigation.navigate('Tabs', { screen }) }}
+                <NoBookings
+                  role={role}
+                  tab={tab}
+                  onRequests={waiting ? () => choose('requests') : undefined}
                 />
               }
             >
@@ -91,7 +65,7 @@ export function BookingList(): ReactElement {
             {list.isFetchingNextPage && <BoneRows count={1} />}
           </View>
         }
-        onEndReached={() => list.hasNextPage && void list.fetchNextPage()}
+        onEndReached={() => void loadMore(list)}
         onEndReachedThreshold={1}
         refreshing={pulled}
         onRefresh={refresh}

@@ -1,31 +1,24 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement, ReactNode } from 'react';
-import { PET_WORDS, type Booking } from '@nearpaw/domain';
+import type { ReactElement } from 'react';
+import type { Booking } from '@nearpaw/domain';
+import { MessageButton } from '@/components/chat';
 import { PriceBreakdown } from '@/components/checkout';
-import {
-  Banner,
-  Card,
-  GradientHeader,
-  QueryView,
-  RowCard,
-  Screen,
-  Section,
-  Stars,
-  Txt,
-} from '@/components/ui';
-import { petIcon } from '@/constants';
+import { Card, GradientHeader, QueryView, Screen, Section, Stars, Txt } from '@/components/ui';
 import { useBooking } from '@/hooks/useBookings';
-import { foreignZoneText, momentText } from '@/lib/booking';
+import { useBookingSeen } from '@/hooks/useInbox';
+import { BookedPetCard } from './BookedPetCard';
 import { BookingDigest } from './BookingDigest';
 import { BookingFooter, hasFooter } from './BookingFooter';
 import { ChangeCard } from './ChangeCard';
 import { moneyNote } from './moneyWords';
+import { NextStep } from './NextStep';
 import { Timeline } from './Timeline';
 
 export function BookingView({ id }: { id: string }): ReactElement {
   const navigation = useNavigation();
   const query = useBooking(id);
   const { data } = query;
+  useBookingSeen(data?.id);
   return (
     <Screen
       header={<GradientHeader title="Booking" onBack={navigation.goBack} />}
@@ -36,62 +29,33 @@ export function BookingView({ id }: { id: string }): ReactElement {
   );
 }
 
-function Waiting({ booking }: { booking: Booking }): ReactNode {
-  const { status, dueAt, timeZone, role, other } = booking;
-  if (status !== 'requested' || !dueAt) return null;
-  const zone = foreignZoneText(timeZone, [dueAt]);
-  const deadline = `${momentText(dueAt, timeZone)}${zone ? ` (${zone})` : ''}`;
-  return role === 'owner' ? (
-    <Banner
-      kind="success"
-      title="Request sent"
-      message={`${other.displayName} has until ${deadline} to answer.`}
-    />
-  ) : (
-    <Banner kind="warning" message={`Answer by ${deadline}, or this request expires.`} />
-  );
-}
-
 function Details({ booking }: { booking: Booking }): ReactElement {
-  const { pets, careNotes, note, role, other, timeline, pendingChange, review } = booking;
-  const latest = timeline.at(-1);
+  const { pets, careNotes, note, role, other, pendingChange, review } = booking;
   return (
     <>
-      {latest?.event === 'payment_failed' && latest.message ? (
-        <Banner kind="error" title="The payment failed" message={latest.message} />
-      ) : (
-        <Waiting booking={booking} />
-      )}
+      <NextStep booking={booking} />
+      {pendingChange && <ChangeCard booking={booking} change={pendingChange} />}
       <Card testID="summary" aria-live="polite">
         <BookingDigest booking={booking} />
       </Card>
-      {pendingChange && <ChangeCard booking={booking} change={pendingChange} />}
+      {!other.former && <MessageButton userId={other.id} compact />}
       {review && (
-        <Section title={role === 'owner' ? 'Your review' : `Review from ${other.displayName}`}>
+        <Section title={role === 'owner' ? 'Your review' : 'The owner’s review'}>
           <Card testID="review">
             <Stars rating={review.rating} size={22} />
             {review.text !== '' && <Txt>{review.text}</Txt>}
           </Card>
         </Section>
       )}
-      <Section title="Pets">
-        {pets.map(({ id, name, type, weightKg, birthYear }) => (
-          <RowCard
-            key={id}
-            icon={petIcon[type]}
-            title={name}
-            subtitle={[
-              `${PET_WORDS[type].label} · ${weightKg} kg`,
-              birthYear && ` · born ${birthYear}`,
-              careNotes[id] && `\nCare notes: ${careNotes[id]}`,
-            ]
-              .filter(Boolean)
-              .join('')}
-          />
-        ))}
-      </Section>
+      {!(other.former && role === 'caregiver') && (
+        <Section title="Pets">
+          {pets.map((pet) => (
+            <BookedPetCard key={pet.id} pet={pet} careNotes={careNotes[pet.id]} />
+          ))}
+        </Section>
+      )}
       {note !== '' && (
-        <Section title={role === 'owner' ? 'Your note' : `Note from ${other.displayName}`}>
+        <Section title={role === 'owner' ? 'Your note' : 'The owner’s note'}>
           <Card>
             <Txt>{note}</Txt>
           </Card>

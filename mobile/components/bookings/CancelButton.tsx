@@ -33,6 +33,7 @@ export function CancelButton({ booking }: { booking: Booking }): ReactElement {
     <Button
       label={booking.status === 'requested' ? 'Cancel request' : 'Cancel booking'}
       variant="caution"
+      needsConnection
       busy={reading.isPending || step.isPending}
       onPress={() => void cancel().catch((error: Error) => toasts.error(error.message))}
       style={ROW_BUTTON}

@@ -16,8 +16,13 @@ export function ChangeCard({ booking, change }: Props): ReactElement {
   const { newStartAt, newEndAt, newUnits, newSubtotalCents, newTotalCents } = change;
   const isTheirs = change.proposedBy === other.id;
   return (
-    <Section title={isTheirs ? `${other.displayName} proposes a change` : 'Your proposed change'}>
+    <Section title={isTheirs ? 'Change to answer' : 'Your proposed change'}>
       <Card testID="change">
+        <Txt variant="small" color="muted">
+          {isTheirs
+            ? `${other.displayName} asks for these times instead:`
+            : `Waiting for ${other.displayName} to answer:`}
+        </Txt>
         <Txt>
           {stayText({ startAt: newStartAt, endAt: newEndAt, timeZone })} ·{' '}
           {countOf(newUnits, UNIT_NOUN[unit])}

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { reviewInput } from '@nearpaw/domain';
+import { useDiscardGuard } from '@/components/shell';
 import { Field, FieldFrame, Icon, Tap } from '@/components/ui';
 import { palette, space } from '@/constants';
 import { useForm } from '@/hooks/useForm';
@@ -9,7 +10,8 @@ import { StepSheet, type BookingFormProps } from './StepSheet';
 
 export function ReviewSheet(props: BookingFormProps): ReactElement {
   const form = useForm(reviewInput, { rating: 0, text: '' });
-  const { rating } = form.values;
+  const { rating, text } = form.values;
+  useDiscardGuard(text.trim() !== '');
   return (
     <StepSheet
       {...props}

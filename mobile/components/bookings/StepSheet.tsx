@@ -1,6 +1,6 @@
 import type { ComponentProps, ReactElement } from 'react';
 import type { Booking } from '@nearpaw/domain';
-import { Button, Sheet, useToasts } from '@/components/ui';
+import { Button, OfflineBanner, Sheet, useToasts } from '@/components/ui';
 import { useBookingStep } from '@/hooks/useBookings';
 
 export interface BookingFormProps {
@@ -14,12 +14,22 @@ interface Props extends ComponentProps<typeof Sheet> {
   path: string;
   label: string;
   done: string;
+  /** There is nothing to send yet. */
+  unready?: boolean;
   /** Calls `send` if the form is in order. */
   onSubmit: (send: (body: object) => void) => void;
 }
 
 /** A form that takes a step. The outcome is a toast, since even a refusal can remove the form. */
-export function StepSheet({ booking, path, label, done, onSubmit, ...sheet }: Props): ReactElement {
+export function StepSheet({
+  booking,
+  path,
+  label,
+  done,
+  unready,
+  onSubmit,
+  ...sheet
+}: Props): ReactElement {
   const toasts = useToasts();
   const { mutateAsync, isPending } = useBookingStep(booking.id);
   const send = (body: object): void =>
@@ -34,7 +44,18 @@ export function StepSheet({ booking, path, label, done, onSubmit, ...sheet }: Pr
     <Sheet
       {...sheet}
       locked={isPending}
-      footer={<Button label={label} busy={isPending} onPress={() => onSubmit(send)} />}
+      footer={
+        <>
+          <OfflineBanner message="What you entered stays here until you can send it." />
+          <Button
+            label={label}
+            busy={isPending}
+            disabled={unready}
+            needsConnection
+            onPress={() => onSubmit(send)}
+          />
+        </>
+      }
     />
   );
 }

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { moneyText, type Booking, type TimelineEntry } from '@nearpaw/domain';
 import { Card, Txt } from '@/components/ui';
 import { palette, radius, space } from '@/constants';
-import { foreignZoneText, momentText } from '@/lib/booking';
+import { zonedMomentText } from '@/lib/booking';
 
 const EVENT_WORDS: Record<TimelineEntry['event'], string> = {
   draft: 'Priced',
@@ -26,16 +26,13 @@ const EVENT_WORDS: Record<TimelineEntry['event'], string> = {
 export function Timeline({ booking }: { booking: Booking }): ReactElement {
   const { timeline, timeZone, role, other, money, currency } = booking;
   const entries = timeline.filter(({ status }) => status !== 'draft');
-  const zone = foreignZoneText(
-    timeZone,
-    entries.map(({ at }) => at),
-  );
+  const inAll = entries.some(({ event }) => event === 'change_accepted') ? ' in all' : '';
   return (
     <Card testID="timeline">
       {entries.map(({ event, at, by, message }, index) => {
         const failed = event === 'payment_failed';
         const author = by && !failed ? ` by ${by === role ? 'you' : other.displayName}` : '';
-        const when = momentText(at, timeZone) + (zone ? ` (${zone})` : '');
+        const when = zonedMomentText(at, timeZone);
         return (
           <Moment
             key={index}
@@ -47,7 +44,7 @@ export function Timeline({ booking }: { booking: Booking }): ReactElement {
       })}
       {money.refundedCents > 0 && (
         <Moment
-          title={`${moneyText(money.refundedCents, currency)} refunded`}
+          title={`${moneyText(money.refundedCents, currency)} refunded${inAll}`}
           line={role === 'owner' ? 'To your card' : `To ${other.displayName}`}
         />
       )}

@@ -1,6 +1,7 @@
 import type { ComponentProps } from 'react';
 import type { BookingAction, BookingSummary } from '@nearpaw/domain';
 import type { Button, useConfirm } from '@/components/ui';
+import { zonedMomentText } from '@/lib/booking';
 
 export interface ActionRow {
   action: BookingAction;
@@ -42,9 +43,9 @@ const ACTION_ROWS: ActionRow[] = [
     label: 'Mark complete',
     variant: 'primary',
     step: 'complete',
-    question: () => ({
+    question: ({ endAt, timeZone }) => ({
       title: 'Mark this booking complete?',
-      message: 'Do this once the care is over. You can’t undo it.',
+      message: `It is booked until ${zonedMomentText(endAt, timeZone)}. Do this once the care is over: you can’t undo it.`,
       cancelLabel: 'Not yet',
       confirmLabel: 'Yes, complete',
       icon: 'calendar-check-outline',

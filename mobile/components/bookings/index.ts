@@ -1,2 +1,3 @@
+export { BookingCard } from './BookingCard';
 export { BookingList } from './BookingList';
 export { BookingView } from './BookingView';

@@ -5,6 +5,7 @@ import {
   Banner,
   Bone,
   BoneRows,
+  Button,
   Card,
   GradientHeader,
   Notice,
@@ -15,6 +16,7 @@ import {
 } from '@/components/ui';
 import { radius, space } from '@/constants';
 import { useCaregiver } from '@/hooks/useCaregiver';
+import { useOnline } from '@/hooks/useOnline';
 import { RequestError } from '@/lib/api';
 import type { CareNeed } from '@/lib/search';
 import { CaregiverHero } from './CaregiverHero';
@@ -32,14 +34,18 @@ interface Props {
   footer?: (caregiver: PublicCaregiver) => ReactNode;
 }
 
+/** Offline, a profile that was never opened still shows that booking has to wait. */
+const BOOK_LATER = <Button label="Book" needsConnection onPress={() => undefined} />;
+
 export function CaregiverView({ id, need, onBack, footer }: Props): ReactElement {
   const query = useCaregiver(id);
+  const online = useOnline();
   const { data, error } = query;
   const gone = error instanceof RequestError && (error.status === 404 || error.status === 400);
   return (
     <Screen
       header={<GradientHeader title="Caregiver profile" onBack={onBack} />}
-      footer={data && !gone && footer?.(data)}
+      footer={!gone && (data ? footer?.(data) : !online && BOOK_LATER)}
     >
       {gone ? (
         <Notice

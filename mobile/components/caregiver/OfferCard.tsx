@@ -82,9 +82,10 @@ const row = { flexDirection: 'row', alignItems: 'center' } as const;
 const styles = StyleSheet.create({
   searched: { marginTop: space.xs, borderWidth: 1.5, borderColor: palette.brand },
   flag: {
-    position: 'absolute',
-    top: -11,
-    right: space.md,
+    // Astride the card's edge, yet in the flow, so that large text pushes the title down.
+    alignSelf: 'flex-end',
+    marginTop: -(space.md + 11),
+    marginBottom: -space.xs,
     borderRadius: radius.pill,
     borderWidth: 1,
     borderColor: palette.brand,

@@ -4,6 +4,7 @@ import type { PublicCaregiver, Review } from '@nearpaw/domain';
 import { Avatar, Banner, Button, Card, QueryView, RowCard, Stars, Txt } from '@/components/ui';
 import { space } from '@/constants';
 import { useCaregiverReviews } from '@/hooks/useCaregiver';
+import { loadMore } from '@/lib/loadMore';
 import { countOf } from '@/lib/search';
 
 export function ReviewList({ caregiver }: { caregiver: PublicCaregiver }): ReactElement {
@@ -42,7 +43,8 @@ export function ReviewList({ caregiver }: { caregiver: PublicCaregiver }): React
               variant="secondary"
               label="Show more reviews"
               busy={paging.isFetchingNextPage}
-              onPress={() => void paging.fetchNextPage()}
+              needsConnection
+              onPress={() => void loadMore({ ...paging, refetch })}
             />
           )}
         </>

@@ -16,6 +16,7 @@ export function BookButton({ caregiver: { id }, search }: Props): ReactElement {
     <Button
       icon="calendar-check"
       label="Book"
+      needsConnection
       onPress={() => navigation.navigate('BookingRequest', { ...search, id })}
     />
   );

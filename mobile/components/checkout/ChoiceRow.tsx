@@ -3,9 +3,12 @@ import { StyleSheet, View } from 'react-native';
 import { Icon, IconBadge, Tap, Txt } from '@/components/ui';
 import { palette, radius, space, type IconName, type Tint } from '@/constants';
 
+export const BADGE_SIZE = 36;
+
 interface Props {
   role: 'checkbox' | 'radio';
-  icon: IconName;
+  /** An icon's name, or a picture of `BADGE_SIZE`. */
+  icon: IconName | ReactElement;
   tint?: Tint;
   title: string;
   line: string;
@@ -23,7 +26,7 @@ export function ChoiceRow(props: Props): ReactElement {
   const label = `${title}, ${line}`;
   const content = (
     <>
-      <IconBadge icon={icon} tint={tint} size={36} />
+      {typeof icon === 'string' ? <IconBadge icon={icon} tint={tint} size={BADGE_SIZE} /> : icon}
       <View style={styles.words}>
         <Txt bold color={barred ? 'muted' : 'text'}>
           {title}

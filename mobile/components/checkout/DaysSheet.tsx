@@ -6,6 +6,9 @@ import { datesText } from '@/lib/search';
 interface Props {
   open: boolean;
   onClose: () => void;
+  onUse: () => void;
+  /** The days when the sheet opened. A new first day keeps their last, if they were several. */
+  before?: DayRange;
   value?: DayRange;
   /** The first day, while the next tap chooses the last. */
   firstDay?: string;
@@ -14,10 +17,11 @@ interface Props {
   onChange: (days: DayRange) => void;
 }
 
-/** The first tap already makes a whole stay of one day or night; a second one stretches it. */
+/** The first tap already makes a whole stay; a second one sets its last day. */
 export function DaysSheet(props: Props): ReactElement {
-  const { open, onClose, value, firstDay, onFirstDay, today, onChange } = props;
+  const { open, onClose, onUse, before, value, firstDay, onFirstDay, today, onChange } = props;
   const whole = value && { start: value.startDate, end: value.endDate };
+  const keptEnd = before && before.endDate > before.startDate ? before.endDate : '';
   return (
     <Sheet
       open={open}
@@ -25,14 +29,16 @@ export function DaysSheet(props: Props): ReactElement {
       icon="calendar-range"
       title="Dates"
       subtitle={firstDay ? 'Tap the last day' : 'Tap the first day, then the last'}
-      footer={<Button label={value ? `Use ${datesText(value)}` : 'Done'} onPress={onClose} />}
+      footer={<Button label={value ? `Use ${datesText(value)}` : 'Done'} onPress={onUse} />}
     >
       <DayRangeCalendar
-        value={firstDay ? { start: firstDay } : whole}
+        value={whole}
         minDate={today}
-        onChange={({ start, end }) => {
-          onFirstDay(end ? undefined : start);
-          onChange({ startDate: start, endDate: end ?? start });
+        onChange={({ start: tapped }) => {
+          const ends = firstDay !== undefined && tapped >= firstDay;
+          onFirstDay(ends ? undefined : tapped);
+          if (ends) onChange({ startDate: firstDay, endDate: tapped });
+          else onChange({ startDate: tapped, endDate: keptEnd > tapped ? keptEnd : tapped });
         }}
       />
     </Sheet>

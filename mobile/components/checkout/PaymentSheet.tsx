@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { SERVICES, STAND_IN_METHODS, moneyText } from '@nearpaw/domain';
 import type { PublicCaregiver, StandInMethod } from '@nearpaw/domain';
-import { Banner, Button, QueryView, Sheet, Txt } from '@/components/ui';
+import { Banner, Button, OfflineBanner, QueryView, Sheet, Txt } from '@/components/ui';
 import { space, tones, type Tone } from '@/constants';
 import type { CheckoutFlow } from '@/hooks/useCheckout';
 import { useServerInfo } from '@/hooks/useServerInfo';
@@ -48,15 +48,16 @@ export function PaymentSheet({ caregiver, checkout, flow }: Props): ReactElement
       locked={flow.paying}
       icon="credit-card-outline"
       title={`${SERVICES[service].label} with ${displayName}`}
-      subtitle={stayText({ ...wish, timeZone })}
       footer={
         <>
+          <OfflineBanner message="Paying needs a connection." />
           {unsettled && <Banner kind="warning" {...UNSETTLED} />}
           {error && !unsettled && <Banner kind="error" message={error.message} />}
           <Button
             icon={unsettled ? 'refresh' : 'lock'}
             label={unsettled ? 'Check again' : `Pay ${moneyText(draft.totalCents, draft.currency)}`}
             busy={flow.paying}
+            needsConnection
             disabled={!info.data?.standInPayments}
             onPress={() => {
               setTried(method);
@@ -66,6 +67,16 @@ export function PaymentSheet({ caregiver, checkout, flow }: Props): ReactElement
         </>
       }
     >
+      {draft.alreadyAsked && (
+        <Banner
+          kind="warning"
+          title="You’ve already asked for this time"
+          message={`${displayName} can accept only one of the two requests, and each is held on your card.`}
+        />
+      )}
+      <Txt variant="small" bold>
+        {stayText({ ...wish, timeZone })}
+      </Txt>
       <PriceBreakdown
         quote={draft}
         unit={SERVICES[service].unit}

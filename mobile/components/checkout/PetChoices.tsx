@@ -2,11 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { PET_WORDS, SERVICES, animalText, takesAnimal } from '@nearpaw/domain';
 import type { PublicOffer, SavedPet } from '@nearpaw/domain';
+import { PetBadge } from '@/components/photos';
 import { Button, FieldFrame } from '@/components/ui';
-import { petIcon, space } from '@/constants';
+import { space } from '@/constants';
 import type { RequestForm } from '@/hooks/useRequestForm';
 import { animalNoun } from '@/lib/search';
-import { ChoiceRow } from './ChoiceRow';
+import { BADGE_SIZE, ChoiceRow } from './ChoiceRow';
 
 function refusalOf(offer: PublicOffer, { type, weightKg }: SavedPet): string | undefined {
   if (takesAnimal(offer, { type, weightKg })) return undefined;
@@ -36,7 +37,7 @@ export function PetChoices({ pets, form }: { pets: SavedPet[]; form: RequestForm
           <ChoiceRow
             key={pet.id}
             role="checkbox"
-            icon={petIcon[pet.type]}
+            icon={<PetBadge type={pet.type} photoUrl={pet.photoUrl} size={BADGE_SIZE} />}
             title={pet.name}
             line={refusal ?? `${PET_WORDS[pet.type].label} · ${pet.weightKg} kg`}
             warns={Boolean(refusal)}

@@ -55,7 +55,7 @@ function Line(props: { name: string; amount: string; isSum?: boolean }): ReactEl
 }
 
 const styles = StyleSheet.create({
-  line: { flexDirection: 'row', gap: space.md },
+  line: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', columnGap: space.md },
   sum: { paddingTop: space.sm, borderTopWidth: 1, borderTopColor: palette.line },
-  name: { flex: 1 },
+  name: { flexGrow: 1, flexShrink: 1 },
 });

@@ -1,11 +1,13 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
 import { MAX_VISITS, moneyText } from '@nearpaw/domain';
 import { useDiscardGuard } from '@/components/shell';
 import { Banner, Button, Card, Field, Screen, Section, Stepper } from '@/components/ui';
+import { AnchorViews, FormAnchor, useAnchors } from '@/components/ui/anchors';
 import { space } from '@/constants';
 import { useCheckout } from '@/hooks/useCheckout';
-import { useRequestForm, type RequestSetting } from '@/hooks/useRequestForm';
+import { useRequestForm, type RequestPart, type RequestSetting } from '@/hooks/useRequestForm';
 import { cancellationTerms } from '@/lib/booking';
 import { PaymentSheet, UNSETTLED } from './PaymentSheet';
 import { PetChoices } from './PetChoices';
@@ -18,6 +20,8 @@ interface Props {
   setting: RequestSetting;
 }
 
+const Part = FormAnchor<RequestPart>;
+
 export function RequestEditor({ header, setting }: Props): ReactElement {
   const { caregiver, pets } = setting;
   const navigation = useNavigation();
@@ -28,6 +32,7 @@ export function RequestEditor({ header, setting }: Props): ReactElement {
     release();
     navigation.dispatch(StackActions.replace('Booking', { id }));
   });
+  const { views, scrollRef, pageRef, scrollTo } = useAnchors<RequestPart>();
   const problem = form.obstacle ?? flow.draftErrorFor(wish)?.message;
   const total = quote && chosenPets.length > 0 && moneyText(quote.totalCents, quote.currency);
 
@@ -44,49 +49,60 @@ export function RequestEditor({ header, setting }: Props): ReactElement {
           label={total ? `Continue · ${total}` : 'Continue'}
           hint="Opens the payment"
           busy={flow.drafting}
-          onPress={() => (wish ? flow.begin(wish, offer.kind) : form.showProblems())}
+          needsConnection
+          onPress={() => (wish ? flow.begin(wish, offer.kind) : scrollTo(form.showProblems()))}
         />
       </>
     );
 
   return (
-    <Screen header={header} footer={footer}>
-      <Section title="Service">
-        <ServiceChoices offers={caregiver.offers} chosen={offer} onChoose={form.chooseOffer} />
-      </Section>
-      <Section title="Pets">
-        <PetChoices pets={pets} form={form} />
-      </Section>
-      <Section title="When">
-        <Card style={{ gap: space.md }}>
-          <StayFields
-            value={form.wall}
-            onChange={form.setWall}
-            unit={offer.unit}
-            timeZone={caregiver.timeZone}
-            {...{ errors, now }}
-          />
-          {quote && offer.unit === 'per_visit' && (
-            <Stepper
-              label="Visits in all"
-              value={quote.units}
-              min={1}
-              max={MAX_VISITS}
-              onChange={form.setVisits}
-            />
-          )}
-        </Card>
-      </Section>
-      <Card>
-        <Field
-          label="Note (optional)"
-          placeholder={`Anything that ${caregiver.displayName} should know`}
-          multiline
-          value={form.note}
-          error={errors.note}
-          onChangeText={form.setNote}
-        />
-      </Card>
+    <Screen header={header} footer={footer} scrollRef={scrollRef}>
+      <AnchorViews value={views}>
+        <View ref={pageRef} collapsable={false} style={{ gap: space.md }}>
+          <Section title="Service">
+            <ServiceChoices offers={caregiver.offers} chosen={offer} onChoose={form.chooseOffer} />
+          </Section>
+          <Part name="pets">
+            <Section title="Pets">
+              <PetChoices pets={pets} form={form} />
+            </Section>
+          </Part>
+          <Part name="when">
+            <Section title="When">
+              <Card style={{ gap: space.md }}>
+                <StayFields
+                  value={form.wall}
+                  onChange={form.setWall}
+                  unit={offer.unit}
+                  timeZone={caregiver.timeZone}
+                  {...{ errors, now }}
+                />
+                {quote && offer.unit === 'per_visit' && (
+                  <Stepper
+                    label="Visits in all"
+                    value={quote.units}
+                    min={1}
+                    max={MAX_VISITS}
+                    onChange={form.setVisits}
+                  />
+                )}
+              </Card>
+            </Section>
+          </Part>
+          <Part name="note">
+            <Card>
+              <Field
+                label="Note (optional)"
+                placeholder={`Anything that ${caregiver.displayName} should know`}
+                multiline
+                value={form.note}
+                error={errors.note}
+                onChangeText={form.setNote}
+              />
+            </Card>
+          </Part>
+        </View>
+      </AnchorViews>
       {stay && quote && (
         <Section title="Price">
           <PriceBreakdown

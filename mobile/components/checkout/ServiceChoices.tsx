@@ -44,5 +44,5 @@ export function ServiceChoices({ offers, chosen, onChoose }: Props): ReactElemen
 const styles = StyleSheet.create({
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
   tile: { flexGrow: 1 },
-  third: { flexGrow: 0, minWidth: '31.5%' },
+  third: { minWidth: '28%' },
 });

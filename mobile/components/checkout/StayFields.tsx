@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { instantAt, wallReading, type DayRange, type PriceUnit } from '@nearpaw/domain';
 import { FieldFrame, Icon, Tap, Txt } from '@/components/ui';
 import { palette, radius, space, type IconName } from '@/constants';
@@ -33,7 +33,17 @@ export function StayFields({ value, onChange, errors, unit, timeZone, now }: Pro
   const [sheet, setSheet] = useState<'days' | 'time'>();
   const [timed, setTimed] = useState<StayEdge>('start');
   const [firstDay, setFirstDay] = useState<string>();
+  // What a sheet shows counts only once it is used.
+  const [trial, setTrial] = useState<WallStay>();
+  const open = (next: typeof sheet): void => {
+    setTrial(value);
+    setSheet(next);
+  };
   const close = (): void => setSheet(undefined);
+  const adopt = (): void => {
+    if (trial) onChange(trial);
+    close();
+  };
   const zone = foreignZoneText(
     timeZone,
     value ? Object.values(value).map(({ day, time }) => instantAt(day, time, timeZone)) : [now],
@@ -42,7 +52,7 @@ export function StayFields({ value, onChange, errors, unit, timeZone, now }: Pro
   const chooseDays = (days: DayRange): void => {
     const next = usualWallStay(days, unit, timeZone, now);
     const usual = value && usualWallStay(daysOf(value), unit, timeZone, now);
-    if (next) onChange(keepingOwnTimes(next, value, usual));
+    if (next) setTrial(keepingOwnTimes(next, value, usual));
   };
 
   return (
@@ -55,10 +65,10 @@ export function StayFields({ value, onChange, errors, unit, timeZone, now }: Pro
               icon="calendar-blank-outline"
               text={value ? weekdayText(value[edge].day) : 'Choose a day'}
               wrong={Boolean(errors[edge])}
-              share={4}
+              style={styles.day}
               onPress={() => {
                 setFirstDay(edge === 'end' ? value?.start.day : undefined);
-                setSheet('days');
+                open('days');
               }}
             />
             {value && (
@@ -67,10 +77,10 @@ export function StayFields({ value, onChange, errors, unit, timeZone, now }: Pro
                 icon="clock-outline"
                 text={timeText(value[edge].time)}
                 wrong={Boolean(errors[edge])}
-                share={3}
+                style={styles.time}
                 onPress={() => {
                   setTimed(edge);
-                  setSheet('time');
+                  open('time');
                 }}
               />
             )}
@@ -88,20 +98,23 @@ export function StayFields({ value, onChange, errors, unit, timeZone, now }: Pro
       <DaysSheet
         open={sheet === 'days'}
         onClose={close}
-        value={value && daysOf(value)}
+        onUse={adopt}
+        before={value && daysOf(value)}
+        value={trial && daysOf(trial)}
         firstDay={firstDay}
         onFirstDay={setFirstDay}
         today={wallReading(now, timeZone).day}
         onChange={chooseDays}
       />
-      {value && (
+      {trial && (
         <TimeSheet
           open={sheet === 'time'}
           onClose={close}
+          onUse={adopt}
           title={`${EDGE_WORDS[timed]} time`}
-          subtitle={[weekdayText(value[timed].day), zone].filter(Boolean).join(' · ')}
-          value={value[timed].time}
-          onChange={(time) => onChange({ ...value, [timed]: { ...value[timed], time } })}
+          subtitle={[weekdayText(trial[timed].day), zone].filter(Boolean).join(' · ')}
+          value={trial[timed].time}
+          onChange={(time) => setTrial({ ...trial, [timed]: { ...trial[timed], time } })}
         />
       )}
     </View>
@@ -113,17 +126,16 @@ interface SlotProps {
   icon: IconName;
   text: string;
   wrong: boolean;
-  /** Its part of the row's width. */
-  share: number;
+  style: ViewStyle;
   onPress: () => void;
 }
 
-function Slot({ name, icon, text, wrong, share, onPress }: SlotProps): ReactElement {
+function Slot({ name, icon, text, wrong, style, onPress }: SlotProps): ReactElement {
   return (
     <Tap
       label={`${name}, ${text}`}
       onPress={onPress}
-      style={[styles.slot, { flex: share }, wrong && styles.wrong]}
+      style={[styles.slot, style, wrong && styles.wrong]}
     >
       <Icon name={icon} size={18} color={palette.brand} />
       <Txt style={styles.text}>{text}</Txt>
@@ -133,12 +145,15 @@ function Slot({ name, icon, text, wrong, share, onPress }: SlotProps): ReactElem
 
 const styles = StyleSheet.create({
   fields: { gap: space.sm + space.xs },
-  pair: { flexDirection: 'row', gap: space.sm },
+  pair: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  day: { flexGrow: 1 },
+  time: { minWidth: '44%' },
   slot: {
+    maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
-    gap: space.sm,
-    padding: space.sm + space.xxs,
+    gap: space.xs + space.xxs,
+    padding: space.sm,
     borderRadius: radius.md,
     borderWidth: 1,
     borderColor: palette.outline,
@@ -146,5 +161,5 @@ const styles = StyleSheet.create({
   },
   wrong: { borderColor: palette.error },
   zone: { flexDirection: 'row', alignItems: 'center', gap: space.xs + space.xxs },
-  text: { flex: 1 },
+  text: { flexShrink: 1 },
 });

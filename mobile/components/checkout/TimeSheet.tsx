@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button, Segments, Sheet, Tap, Txt } from '@/components/ui';
+import { Button, Segments, Sheet, Tap, Txt, useLargeText } from '@/components/ui';
 import { palette, radius, space } from '@/constants';
 import { timeText } from '@/lib/booking';
 
 interface Props {
   open: boolean;
   onClose: () => void;
+  onUse: () => void;
   title: string;
   subtitle: string;
   /** `HH:mm`. */
@@ -18,13 +19,14 @@ const HOURS = Array.from({ length: 24 }, (_, hour) => String(hour).padStart(2, '
 const QUARTERS = ['00', '15', '30', '45'].map((value) => ({ value, label: `:${value}` }));
 
 /** Works on digits alone. The platforms' pickers work on instants in the phone's own zone. */
-export function TimeSheet({ value, onChange, ...sheet }: Props): ReactElement {
+export function TimeSheet({ value, onChange, onUse, ...sheet }: Props): ReactElement {
   const minutes = value.slice(3);
+  const large = useLargeText();
   return (
     <Sheet
       {...sheet}
       icon="clock-outline"
-      footer={<Button label={`Use ${timeText(value)}`} onPress={sheet.onClose} />}
+      footer={<Button label={`Use ${timeText(value)}`} onPress={onUse} />}
     >
       <View role="radiogroup" aria-label="Hour" style={styles.grid}>
         {HOURS.map((hour) => {
@@ -37,7 +39,7 @@ export function TimeSheet({ value, onChange, ...sheet }: Props): ReactElement {
               label={timeText(time)}
               selected={selected}
               onPress={() => onChange(time)}
-              style={[styles.hour, selected && styles.chosen]}
+              style={[styles.hour, large && styles.wide, selected && styles.chosen]}
             >
               <Txt variant="small" bold center color={selected ? 'onBrand' : 'text'}>
                 {timeText(time)}
@@ -67,5 +69,6 @@ const styles = StyleSheet.create({
     borderColor: palette.line,
     backgroundColor: palette.card,
   },
+  wide: { flexBasis: '45%' },
   chosen: { borderColor: palette.brand, backgroundColor: palette.brand },
 });

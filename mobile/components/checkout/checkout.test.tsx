@@ -1,28 +1,15 @@
+import { randomUUID } from 'node:crypto';
 import { screen } from '@testing-library/react-native';
 import { shiftDay } from '@nearpaw/domain';
-import { fill, interceptOnce, lostReply, newPerson, openApp, tap } from '@/testing';
+import { fill, interceptOnce, lostReply, newCaregiver, newPerson, openApp, tap } from '@/testing';
 
 const inDays = (days: number) => shiftDay(new Date().toISOString().slice(0, 10), days);
 
 test('an owner searches, books and pays through a decline and a lost reply; the caregiver accepts', async () => {
   // Far from every sample city, and named apart from the other preset's caregiver.
   const spot = { lat: 64.15, lng: -21.94 };
-  const caregiver = await newPerson({ roles: ['caregiver'] });
-  const displayName = `Sample ${caregiver.id.slice(0, 8)}`;
-  await caregiver.call('PATCH', '/me', { displayName });
-  await caregiver.call('POST', '/stand-in/payouts/ready', {});
-  await caregiver.call('PUT', '/me/caregiver', {
-    ...spot,
-    bio: 'A sample listing.',
-    experienceYears: 3,
-    photoUrls: [],
-    areaLabel: 'Reykjavík',
-    serviceRadiusKm: 20,
-    petTypes: ['dog'],
-    maxWeightKg: 40,
-    published: true,
-    offers: [{ kind: 'boarding', priceCents: 3000, currency: 'EUR' }],
-  });
+  const displayName = `Sample ${randomUUID().slice(0, 8)}`;
+  const caregiver = await newCaregiver({ displayName }, { ...spot, areaLabel: 'Reykjavík' });
   const owner = await newPerson();
   await owner.call('POST', '/pets', { name: 'Biscuit', type: 'dog', weightKg: 12 });
 
@@ -30,7 +17,7 @@ test('an owner searches, books and pays through a decline and a lost reply; the 
   openApp({ as: owner, link: `search?${place}&from=${inDays(10)}&to=${inDays(13)}` });
   await tap(/^Biscuit/, 'checkbox');
   await tap(/^Boarding/, 'checkbox');
-  await tap(new RegExp(`^${displayName}.*99.* in total`));
+  await tap(new RegExp(`^${displayName}.*99.* total`));
   await tap('Book');
   await fill('Note (optional)', 'He pulls on the lead.');
   await tap(/^Continue.*99/);

@@ -1,13 +1,10 @@
 import { useState, type ReactElement } from 'react';
-import { MAX_RADIUS_KM, MIN_RADIUS_KM } from '@nearpaw/domain';
 import { PinMap } from '@/components/map';
-import { PlaceField } from '@/components/places';
-import { Banner, Button, Card, GroupHeading, Segments, Stepper, Txt } from '@/components/ui';
+import { PlaceField, RadiusControls } from '@/components/places';
+import { Banner, Button, Card, GroupHeading, Txt } from '@/components/ui';
 import { space } from '@/constants';
 import type { ListingForm } from '@/hooks/useListingForm';
 import { Anchor } from './anchors';
-
-const RADII = ['3', '5', '10', '25', '50'].map((value) => ({ value, label: `${value} km` }));
 
 interface Props {
   form: ListingForm;
@@ -20,7 +17,6 @@ export function AreaSection({ form, unchosen, onTyping }: Props): ReactElement {
   const { area, serviceRadiusKm } = form.values;
   // Closed at first, or a thumb that only meant to scroll would move a saved pin.
   const [mapOpen, setMapOpen] = useState(false);
-  const setRadius = (km: number | string): void => form.edit({ serviceRadiusKm: Number(km) });
   return (
     <Anchor name="area">
       <GroupHeading>Service area</GroupHeading>
@@ -57,19 +53,9 @@ export function AreaSection({ form, unchosen, onTyping }: Props): ReactElement {
             </Txt>
           </>
         )}
-        <Stepper
-          label="Radius"
-          unit="km"
-          min={MIN_RADIUS_KM}
-          max={MAX_RADIUS_KM}
-          value={serviceRadiusKm}
-          onChange={setRadius}
-        />
-        <Segments
-          label="Usual radii"
-          options={RADII}
-          value={String(serviceRadiusKm)}
-          onChange={setRadius}
+        <RadiusControls
+          km={serviceRadiusKm}
+          onChange={(km) => form.edit({ serviceRadiusKm: km })}
         />
         <Banner message="Owners see only your approximate area, to about 500 m, and never your address." />
       </Card>

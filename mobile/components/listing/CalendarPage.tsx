@@ -16,6 +16,8 @@ import {
 } from '@/components/ui';
 import { space, tones } from '@/constants';
 import { useBlockDays, useBlockedDays, useUnblockDays } from '@/hooks/useBlockedDays';
+import { useNow } from '@/hooks/useNow';
+import { foreignZoneText } from '@/lib/booking';
 import { datesText } from '@/lib/search';
 
 interface Props {
@@ -26,7 +28,9 @@ interface Props {
 }
 
 export function CalendarPage({ header, timeZone, children }: Props): ReactElement {
-  const [today] = useState(() => wallReading(new Date(), timeZone).day);
+  const now = useNow();
+  const today = wallReading(now, timeZone).day;
+  const zone = foreignZoneText(timeZone, [now]);
   const [span, setSpan] = useState<DaySpan>();
   const toasts = useToasts();
   const blocks = useBlockedDays();
@@ -41,7 +45,7 @@ export function CalendarPage({ header, timeZone, children }: Props): ReactElemen
   function submit(range: DayRange): void {
     block.mutate(range, {
       onSuccess: () => {
-        setSpan((now) => (now === span ? undefined : now));
+        setSpan((latest) => (latest === span ? undefined : latest));
         toasts.success(`Blocked ${datesText(range)}`);
       },
     });
@@ -56,6 +60,7 @@ export function CalendarPage({ header, timeZone, children }: Props): ReactElemen
           compact
           label={`Block ${datesText(days)}`}
           busy={block.isPending}
+          needsConnection
           onPress={() => submit(days)}
           style={{ flex: 1 }}
         />
@@ -78,7 +83,7 @@ export function CalendarPage({ header, timeZone, children }: Props): ReactElemen
           markedMeaning="blocked"
         />
         <Txt variant="small" color="muted" center>
-          {`Tap a day, or a first and a last day, to block it. Days are in ${timeZone.replaceAll('_', ' ')} time.`}
+          {`Tap a day, or a first and a last day, to block it.${zone ? ` Days are in ${zone}.` : ''}`}
         </Txt>
       </Card>
       <GroupHeading>Blocked dates</GroupHeading>
@@ -116,6 +121,7 @@ function BlockRow({ block }: { block: BlockedDays }): ReactElement {
           label="Unblock"
           hint={dates}
           busy={unblock.isPending}
+          needsConnection
           onPress={() =>
             unblock.mutate(block.id, { onError: ({ message }) => toasts.error(message) })
           }

@@ -3,11 +3,12 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import type { Listing, ListingGap } from '@nearpaw/domain';
 import { Banner, Button, Screen, useConfirm, useToasts } from '@/components/ui';
+import { AnchorViews, useAnchors } from '@/components/ui/anchors';
 import { space } from '@/constants';
 import { useSaveListing } from '@/hooks/useListing';
 import type { ListingForm } from '@/hooks/useListingForm';
 import { AboutSection } from './AboutSection';
-import { Anchor, AnchorViews, useAnchors } from './anchors';
+import { Anchor, type AnchorName } from './anchors';
 import { AreaSection } from './AreaSection';
 import { ListingStatus } from './ListingStatus';
 import { PetsSection } from './PetsSection';
@@ -26,12 +27,14 @@ export function DetailsPage({ header, listing, form, children }: Props): ReactEl
   const confirm = useConfirm();
   const toasts = useToasts();
   const save = useSaveListing();
-  const { views, scrollRef, pageRef, scrollTo } = useAnchors();
+  const { views, scrollRef, pageRef, scrollTo } = useAnchors<AnchorName>();
   const [placeText, setPlaceText] = useState<'none' | 'typing' | 'refused'>('none');
   const published = listing?.published ?? false;
+  const uploading = form.uploads.status === 'sending';
 
   function submit(publish: boolean): void {
     if (save.isPending) return;
+    if (uploading) return toasts.info('Wait for your photos to finish uploading.');
     Keyboard.dismiss();
     const input = form.check(publish);
     // Saving now would keep the old area under the name of a new one.
@@ -75,7 +78,8 @@ export function DetailsPage({ header, listing, form, children }: Props): ReactEl
   };
   const action = (label: string, publish: boolean) => ({
     label,
-    disabled: save.isPending && save.variables.published !== publish,
+    needsConnection: true,
+    disabled: uploading || (save.isPending && save.variables.published !== publish),
     busy: save.isPending && save.variables.published === publish,
     onPress: () => submit(publish),
   });
@@ -84,6 +88,7 @@ export function DetailsPage({ header, listing, form, children }: Props): ReactEl
   const footer = (form.dirty || save.error) && (
     <>
       {save.error && <Banner kind="error" message={save.error.message} />}
+      {uploading && <Banner message="Uploading photos… You can save once they’re in." />}
       {form.dirty && (
         <View style={styles.buttons}>
           {published ? (
@@ -120,6 +125,7 @@ export function DetailsPage({ header, listing, form, children }: Props): ReactEl
           variant="caution"
           icon="eye-off-outline"
           label="Unpublish listing"
+          needsConnection
           disabled={save.isPending}
           onPress={() => void unpublish(listing)}
         />
@@ -130,6 +136,6 @@ export function DetailsPage({ header, listing, form, children }: Props): ReactEl
 
 const styles = StyleSheet.create({
   page: { gap: space.lg },
-  buttons: { flexDirection: 'row', gap: space.sm },
-  half: { flex: 1 },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  half: { flexGrow: 1, minWidth: '45%' },
 });

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { listingGaps, type Listing, type ListingGap } from '@nearpaw/domain';
+import type { Listing, ListingGap } from '@nearpaw/domain';
 import { Button, HeroCard, IconBadge, RowCard, StatusPill } from '@/components/ui';
 import { space, tones, type IconName } from '@/constants';
-import { usePayouts } from '@/hooks/usePayouts';
+import { useListingGaps } from '@/hooks/useListing';
 import { countOf } from '@/lib/search';
 
 const STEPS: { gap: ListingGap; icon: IconName; title: string; how: string }[] = [
@@ -36,9 +36,7 @@ interface Props {
 /** Says that the listing is live, or what still keeps it out of search. */
 export function ListingStatus({ listing, fixes }: Props): ReactElement {
   const navigation = useNavigation();
-  // The Payouts tab learns of a finished set-up first.
-  const payoutReady = usePayouts().data?.payoutReady ?? listing?.payoutReady ?? false;
-  const gaps = listingGaps({ offers: [], published: false, ...listing, payoutReady });
+  const gaps = useListingGaps(listing);
 
   if (listing && gaps.length === 0) {
     return (
@@ -70,6 +68,7 @@ export function ListingStatus({ listing, fixes }: Props): ReactElement {
               left={<IconBadge icon={icon} tint={tones.waiting} size={BADGE} round />}
               title={title}
               subtitle={how}
+              needsConnection={gap === 'publish'}
               onPress={fixes[gap]}
             />
           ) : (

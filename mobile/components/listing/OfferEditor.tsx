@@ -79,7 +79,7 @@ function OfferLimits({ kind, form }: Props): ReactElement {
       <Anchor name={`${kind}.maxWeightKg`}>
         <WeightLimit
           label={`Heaviest pet for ${service}`}
-          placeholder="Same as your listing"
+          placeholder="Same as above"
           value={offers[kind].maxWeightKg}
           error={form.errors[`${kind}.maxWeightKg`]}
           onChangeText={(maxWeightKg) => form.editOffer(kind, { maxWeightKg })}

@@ -9,7 +9,9 @@ jest.mock('expo-web-browser', () => ({ openBrowserAsync: jest.fn((url: string) =
 it('takes a new caregiver through the editor and payouts into search', async () => {
   const me = await newPerson({ roles: ['caregiver'] });
   placePhone({ lat: 59.9139, lng: 10.7522 });
-  openApp({ as: me, link: 'listing' });
+  openApp({ as: me });
+  await screen.findByText('Owners can’t find you yet');
+  await tap('Start your listing');
   await tap('Use my location');
   await screen.findByText('Currency: NOK');
   await tap('Cats', 'checkbox');
@@ -29,6 +31,8 @@ it('takes a new caregiver through the editor and payouts into search', async () 
   expect(openBrowserAsync).toHaveBeenCalledWith(expect.stringMatching(/^http/));
   await tap('Listing', 'tab');
   await screen.findByText('You’re live');
+  await tap('Bookings', 'tab');
+  await screen.findByText('Nothing coming up');
 
   const owner = await newPerson();
   const { items } = await owner.call('GET', '/caregivers/search?lat=59.91&lng=10.75&pet=cat:7.5');

@@ -44,17 +44,11 @@ export function drawStack(stack: PinStack, selectedId?: string | null): DrawnPin
   const index = stack.findIndex(({ id }) => id === selectedId);
   const { text, label } = stack[index] ?? top;
   const selects = (stack[index + 1] ?? top).id;
-  const pin = { selects, key: top.id, point: top.point, text, label, selected: index >= 0 };
-  if (stack.length === 1) return pin;
-  return pin.selected
-    ? {
-        ...pin,
-        badge: `${index + 1}/${stack.length}`,
-        label: `${label}. ${index + 1} of ${stack.length} here. Press for the next.`,
-      }
-    : {
-        ...pin,
-        badge: `+${stack.length - 1}`,
-        label: `${label}, and ${stack.length - 1} more here`,
-      };
+  const selected = index >= 0;
+  const pin = { selects, key: top.id, point: top.point, text, selected };
+  // A name starts with what the pin shows, which is what someone who steers by voice will say.
+  if (stack.length === 1) return { ...pin, label: `${text}: ${label}` };
+  const badge = selected ? `${index + 1}/${stack.length}` : `+${stack.length - 1}`;
+  const rest = selected ? '. Press for the next.' : `, and ${stack.length - 1} more here`;
+  return { ...pin, badge, label: `${text} ${badge}: ${label}${rest}` };
 }

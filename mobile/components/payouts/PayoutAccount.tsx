@@ -48,6 +48,7 @@ export function PayoutAccount({ ready, setUp }: Props): ReactElement {
           icon="open-in-new"
           label="Set up payout account"
           busy={setUp.isPending}
+          needsConnection
           onPress={() => setUp.mutate()}
         />
       </HeroCard>

@@ -3,7 +3,7 @@ import { FlashList } from '@shopify/flash-list';
 import { useCallback, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { TabHeader } from '@/components/shell';
-import { Banner, BoneRows, GroupHeading, Notice, QueryView, Screen } from '@/components/ui';
+import { BoneRows, GroupHeading, Notice, QueryView, RefreshFailure, Screen } from '@/components/ui';
 import { space } from '@/constants';
 import { usePayouts, usePayoutSetUp } from '@/hooks/usePayouts';
 import { EarningRow, EarningTotals } from './Earnings';
@@ -60,11 +60,7 @@ export function PayoutsView(): ReactElement {
           paging.isFetchingNextPage ? (
             <BoneRows count={1} />
           ) : isFetchNextPageError ? (
-            <Banner
-              kind="error"
-              message={error.message}
-              action={{ label: 'Try again', onPress: more }}
-            />
+            <RefreshFailure error={error} onRetry={more} />
           ) : null
         }
       />

@@ -1,11 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { z } from 'zod';
 import { petInput, type Animal, type SavedPet } from '@nearpaw/domain';
+import { PhotoPicker, savingWithPhoto } from '@/components/photos';
 import { useDiscardGuard } from '@/components/shell';
 import { Banner, Button, Card, Field, GradientHeader, Screen, useConfirm } from '@/components/ui';
-import { space } from '@/constants';
+import { petIcon, space } from '@/constants';
 import { useForm } from '@/hooks/useForm';
+import type { UploadStatus } from '@/hooks/usePhotoUploads';
 import { useRemovePet, useSavePet } from '@/hooks/useSavedPets';
 import { PetKindPicker } from './PetKindPicker';
 
@@ -24,9 +26,11 @@ export function PetForm({ pet, searched }: { pet?: SavedPet; searched?: Animal }
     type: (pet ?? searched)?.type ?? 'dog',
     weightKg: String((pet ?? searched)?.weightKg ?? ''),
     birthYear: String(pet?.birthYear ?? ''),
+    photoUrl: pet?.photoUrl ?? null,
     careNotes: pet?.careNotes ?? '',
   });
-  const release = useDiscardGuard(form.dirty);
+  const [upload, setUpload] = useState<UploadStatus>('idle');
+  const release = useDiscardGuard(form.dirty || upload !== 'idle');
   const problem = save.error ?? remove.error;
 
   const finish = (): void => {
@@ -57,14 +61,28 @@ export function PetForm({ pet, searched }: { pet?: SavedPet; searched?: Animal }
       header={
         <GradientHeader title={pet ? `Edit ${pet.name}` : 'Add a pet'} onBack={navigation.goBack} />
       }
+      offlineNote="Saving needs a connection. Your typing is kept."
       footer={
         <>
           {problem && <Banner kind="error" message={problem.message} />}
-          <Button label="Save" busy={save.isPending} disabled={remove.isPending} onPress={submit} />
+          <Button
+            label="Save"
+            busy={save.isPending}
+            needsConnection
+            disabled={remove.isPending}
+            onPress={submit}
+            {...savingWithPhoto(upload)}
+          />
         </>
       }
     >
       <Card style={{ gap: space.md }}>
+        <PhotoPicker
+          icon={petIcon[form.values.type]}
+          value={form.values.photoUrl}
+          onChange={(url) => form.set('photoUrl', url)}
+          onStatus={setUpload}
+        />
         <Field label="Name" autoCapitalize="words" autoComplete="off" {...form.field('name')} />
         <PetKindPicker value={form.values.type} onChange={(type) => form.set('type', type)} />
         <Field
@@ -90,6 +108,7 @@ export function PetForm({ pet, searched }: { pet?: SavedPet; searched?: Animal }
           icon="trash-can-outline"
           label="Delete pet"
           busy={remove.isPending}
+          needsConnection
           disabled={save.isPending}
           onPress={() => void askToRemove(pet)}
         />

@@ -2,9 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { PET_WORDS, type SavedPet } from '@nearpaw/domain';
+import { PetBadge } from '@/components/photos';
 import { TabHeader } from '@/components/shell';
 import { Button, Notice, QueryView, RowCard, Screen } from '@/components/ui';
-import { petIcon, space } from '@/constants';
+import { space } from '@/constants';
 import { useSavedPets } from '@/hooks/useSavedPets';
 
 const summary = ({ type, weightKg, birthYear }: SavedPet): string =>
@@ -44,7 +45,7 @@ export function PetList(): ReactElement {
               {pets.map((pet) => (
                 <RowCard
                   key={pet.id}
-                  icon={petIcon[pet.type]}
+                  left={<PetBadge type={pet.type} photoUrl={pet.photoUrl} />}
                   title={pet.name}
                   subtitle={summary(pet)}
                   onPress={() => navigation.navigate('EditPet', { id: pet.id })}

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator, ScrollView, StyleSheet, View } from 'react-native';
 import type { Place } from '@nearpaw/domain';
-import { Button, Icon, Tap, Txt } from '@/components/ui';
+import { Button, Icon, Pinned, Tap, Txt } from '@/components/ui';
 import { palette, radius, space } from '@/constants';
 import type { PlaceLookup } from '@/hooks/usePlaceLookup';
 import { PlaceNote } from './PlaceNote';
@@ -47,7 +47,8 @@ function Contents({ lookup, onChoose }: Props): ReactNode {
 
   const [best] = lookup.places;
   if (!best) {
-    const text = 'No place matches. Check the spelling, or try the nearest town.';
+    const text =
+      'No place matches. Check the spelling, or try the nearest town. Only US postcodes are known.';
     return <PlaceNote icon="map-marker-off-outline" text={text} />;
   }
   return (
@@ -70,9 +71,11 @@ function Contents({ lookup, onChoose }: Props): ReactNode {
           />
         ))}
       </ScrollView>
-      <Txt variant="tiny" color="muted" style={styles.credit}>
-        Places from GeoNames, CC BY 4.0
-      </Txt>
+      <Pinned>
+        <Txt variant="tiny" color="muted" style={styles.credit}>
+          Places from GeoNames, CC BY 4.0
+        </Txt>
+      </Pinned>
     </>
   );
 }

@@ -94,7 +94,7 @@ export function PlaceField({
         {...field}
         ref={input}
         icon="map-marker"
-        placeholder="Town, postcode or address"
+        placeholder="Town, address or US ZIP"
         value={text}
         onChangeText={edit}
         onSubmitEditing={() => void submit()}

@@ -1,1 +1,2 @@
 export { PlaceField, type PlaceFieldHandle } from './PlaceField';
+export { RadiusControls } from './RadiusControls';

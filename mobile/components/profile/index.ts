@@ -1,1 +1,3 @@
 export { AccountOverview } from './AccountOverview';
+export { DeletionView } from './DeletionView';
+export { ProfileForm } from './ProfileForm';

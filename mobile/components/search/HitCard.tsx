@@ -1,9 +1,9 @@
 import { memo, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { SERVICES, UNIT_NOUN, moneyText, thumbnailUrl, type SearchHit } from '@nearpaw/domain';
-import { Icon, Photo, Tap, Txt } from '@/components/ui';
-import { palette, petIcon, radius, shadow, space } from '@/constants';
-import { distanceText, hitSpeech } from '@/lib/search';
+import { StyleSheet } from 'react-native';
+import { moneyText, thumbnailUrl, type SearchHit } from '@nearpaw/domain';
+import { Icon, IconRow, LeanView, Photo, Tap, Txt } from '@/components/ui';
+import { OUTDATED_OPACITY, palette, petIcon, radius, shadow, space } from '@/constants';
+import { distanceText, hitSpeech, rateDetail } from '@/lib/search';
 
 export const HIT_PHOTO_SIZE = 92;
 
@@ -19,7 +19,7 @@ function Rating({
     );
   }
   return (
-    <View style={styles.glyphs}>
+    <LeanView style={styles.glyphs}>
       <Icon name="star" size={15} color={palette.star} />
       <Txt variant="small" color="muted">
         <Txt variant="small" bold>
@@ -27,7 +27,7 @@ function Rating({
         </Txt>
         {` (${ratingCount})`}
       </Txt>
-    </View>
+    </LeanView>
   );
 }
 
@@ -35,50 +35,41 @@ interface Props {
   hit: SearchHit;
   /** Without a chosen service, the price is that of the cheapest one that fits. */
   serviceChosen: boolean;
+  /** Fades a result of earlier filters. */
+  outdated?: boolean;
   onOpen: (id: string) => void;
 }
 
-export const HitCard = memo(function HitCard({ hit, serviceChosen, onOpen }: Props) {
+export const HitCard = memo(function HitCard({ hit, serviceChosen, outdated, onOpen }: Props) {
   const { priceFrom, quote } = hit;
-  // The rate is for one pet. A whole price beside it makes that plain, and needs the room.
-  const perPet = quote ? '' : ' per pet';
-  const detail = serviceChosen ? perPet : ` · ${SERVICES[priceFrom.kind].label}`;
   return (
     <Tap
       testID={`result-${hit.id}`}
       label={hitSpeech(hit, serviceChosen)}
       onPress={() => onOpen(hit.id)}
-      style={styles.card}
+      style={[styles.card, outdated && styles.outdated]}
     >
-      <View>
-        <Photo uri={hit.photoUrl && thumbnailUrl(hit.photoUrl)} style={styles.photo} />
-        {hit.sample && (
-          <Txt variant="tiny" color="muted" maxFontSizeMultiplier={1.4} style={styles.sample}>
-            Sample
-          </Txt>
-        )}
-      </View>
-      <View style={styles.words}>
-        <View style={styles.line}>
+      <Photo uri={hit.photoUrl && thumbnailUrl(hit.photoUrl)} style={styles.photo} />
+      <LeanView style={styles.words}>
+        <LeanView style={styles.line}>
           <Txt bold numberOfLines={2} style={styles.name}>
             {hit.displayName}
           </Txt>
           <Rating ratingAvg={hit.ratingAvg} ratingCount={hit.ratingCount} />
-        </View>
+        </LeanView>
         <Txt variant="small" color="muted" numberOfLines={2}>
           {`${distanceText(hit.distanceKm)} · ${hit.areaLabel}`}
         </Txt>
-        <View style={styles.glyphs}>
-          {hit.petTypes.map((type, slot) => (
-            // Keyed by position, so that a recycled card changes its icons in place.
-            <Icon key={slot} name={petIcon[type]} size={17} color={palette.brand} />
-          ))}
-        </View>
-        <View style={styles.line}>
+        <IconRow
+          names={hit.petTypes.map((type) => petIcon[type])}
+          size={17}
+          color={palette.brand}
+        />
+        <LeanView style={styles.line}>
           <Txt variant="small" color="muted">
             {serviceChosen ? '' : 'from '}
             <Txt bold>{moneyText(priceFrom.priceCents, priceFrom.currency)}</Txt>
-            {` / ${UNIT_NOUN[priceFrom.unit]}${detail}`}
+            {rateDetail(hit, serviceChosen)}
           </Txt>
           {quote && (
             <Txt variant="tiny" color="brandDark" style={styles.badge}>
@@ -88,8 +79,13 @@ export const HitCard = memo(function HitCard({ hit, serviceChosen, onOpen }: Pro
               {' total, with fee'}
             </Txt>
           )}
-        </View>
-      </View>
+        </LeanView>
+      </LeanView>
+      {hit.sample && (
+        <Txt variant="tiny" color="muted" maxFontSizeMultiplier={1.4} style={styles.sample}>
+          Sample
+        </Txt>
+      )}
     </Tap>
   );
 });
@@ -112,12 +108,13 @@ const styles = StyleSheet.create({
     backgroundColor: palette.card,
     ...shadow.card,
   },
-  photo: { flexGrow: 1, width: HIT_PHOTO_SIZE, minHeight: HIT_PHOTO_SIZE, borderRadius: radius.md },
+  outdated: { opacity: OUTDATED_OPACITY },
+  photo: { width: HIT_PHOTO_SIZE, minHeight: HIT_PHOTO_SIZE, borderRadius: radius.md },
   sample: {
     ...tag,
     position: 'absolute',
-    left: space.xs,
-    bottom: space.xs,
+    left: space.sm + space.xs,
+    bottom: space.sm + space.xs,
     backgroundColor: palette.card,
   },
   words: { flex: 1, justifyContent: 'space-between', gap: space.xxs },

@@ -2,8 +2,8 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { moneyText, type SearchHit } from '@nearpaw/domain';
 import { ResultsMap } from '@/components/map';
-import { Txt } from '@/components/ui';
-import { palette, radius, space } from '@/constants';
+import { Pinned, Txt } from '@/components/ui';
+import { OUTDATED_OPACITY, palette, radius, space } from '@/constants';
 import type { CaregiverSearch } from '@/hooks/useCaregiverSearch';
 import { hitSpeech, type SearchSpot } from '@/lib/search';
 import { HitCard } from './HitCard';
@@ -16,12 +16,14 @@ interface Props {
   search: CaregiverSearch;
   hits: SearchHit[];
   serviceChosen: boolean;
+  outdated: boolean;
   height: number;
+  onLaidOut: () => void;
   onOpen: (id: string) => void;
 }
 
 export function HitMap(props: Props): ReactNode {
-  const { place, radiusKm, search, serviceChosen, height, onOpen } = props;
+  const { place, radiusKm, search, serviceChosen, outdated, height, onLaidOut, onOpen } = props;
   const [selectedId, setSelectedId] = useState<string | null>(null);
   const hits = props.hits.slice(0, MOST_PINS);
   const selected = hits.find(({ id }) => id === selectedId);
@@ -33,7 +35,7 @@ export function HitMap(props: Props): ReactNode {
   }, [hits.length, search]);
 
   return (
-    <View style={{ height }}>
+    <View style={[{ height }, outdated && styles.outdated]} onLayout={onLaidOut}>
       <ResultsMap
         centre={place}
         radiusKm={radiusKm}
@@ -54,7 +56,9 @@ export function HitMap(props: Props): ReactNode {
       )}
       {selected && (
         <View testID="map-card" style={styles.card}>
-          <HitCard hit={selected} serviceChosen={serviceChosen} onOpen={onOpen} />
+          <Pinned>
+            <HitCard hit={selected} serviceChosen={serviceChosen} onOpen={onOpen} />
+          </Pinned>
         </View>
       )}
     </View>
@@ -62,6 +66,7 @@ export function HitMap(props: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  outdated: { opacity: OUTDATED_OPACITY },
   map: { marginHorizontal: space.md },
   partial: {
     position: 'absolute',

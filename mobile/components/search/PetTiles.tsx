@@ -3,20 +3,20 @@ import { StyleSheet, View } from 'react-native';
 import { PET_TYPES, PET_WORDS, type PetKind, type SavedPet } from '@nearpaw/domain';
 import { Avatar, Tile } from '@/components/ui';
 import { palette, petIcon, space } from '@/constants';
-import type { EditFilters } from '@/hooks/useSearchFilters';
+import type { FilterTap } from '@/hooks/useFilterTap';
 import { serverUrl } from '@/lib/api';
 import { toggleAnimalType, togglePet, type CareNeed } from '@/lib/search';
 import { TileRow, tileSpeech } from './TileRow';
 
 interface TileProps {
   chosen: boolean;
-  edit: EditFilters;
+  tapFor: FilterTap;
 }
 
 const SavedPetTile = memo(function SavedPetTile({
   pet,
   chosen,
-  edit,
+  tapFor,
 }: TileProps & { pet: SavedPet }) {
   const icon = petIcon[pet.type];
   return (
@@ -33,15 +33,16 @@ const SavedPetTile = memo(function SavedPetTile({
       label={pet.name}
       spoken={`${pet.name}, ${PET_WORDS[pet.type].label.toLowerCase()}, ${pet.weightKg} kg`}
       selected={chosen}
-      onPress={() => edit((now) => togglePet(now, pet.id))}
+      {...tapFor((now) => togglePet(now, pet.id))}
+      style={styles.named}
     />
   );
 });
 
-function TypeTile(
+const TypeTile = memo(function TypeTile(
   props: TileProps & { type: PetKind; count?: number; outdated: boolean },
-): ReactNode {
-  const { type, count, outdated, chosen, edit } = props;
+) {
+  const { type, count, outdated, chosen, tapFor } = props;
   const { label, covers } = PET_WORDS[type];
   return (
     <Tile
@@ -52,21 +53,20 @@ function TypeTile(
       count={count}
       countOutdated={outdated}
       selected={chosen}
-      onPress={() => edit((now) => toggleAnimalType(now, type))}
+      {...tapFor((now) => toggleAnimalType(now, type))}
     />
   );
-}
+});
 
 interface Props extends Pick<CareNeed, 'petIds' | 'animals'> {
   pets: SavedPet[] | undefined;
   counts: Record<PetKind, number> | undefined;
-  total: number | undefined;
   outdated: boolean;
-  edit: EditFilters;
+  tapFor: FilterTap;
 }
 
 export function PetTiles(props: Props): ReactNode {
-  const { pets = [], petIds, animals, counts, total, outdated, edit } = props;
+  const { pets = [], petIds, animals, counts, outdated, tapFor } = props;
   const petsChosen = pets.map(({ id }) => petIds.includes(id));
   const allChosen = petsChosen.every(Boolean);
   const hasType = (type: PetKind): boolean => animals.some((group) => group.type === type);
@@ -88,21 +88,19 @@ export function PetTiles(props: Props): ReactNode {
           icon="heart"
           label="All my pets"
           selected={allChosen}
-          onPress={() =>
-            edit((now) => ({ ...now, petIds: allChosen ? [] : pets.map(({ id }) => id) }))
-          }
+          {...tapFor((now) => ({ ...now, petIds: allChosen ? [] : pets.map(({ id }) => id) }))}
         />
       )}
       {pets.map((pet) => (
-        <SavedPetTile key={pet.id} pet={pet} chosen={petIds.includes(pet.id)} edit={edit} />
+        <SavedPetTile key={pet.id} pet={pet} chosen={petIds.includes(pet.id)} tapFor={tapFor} />
       ))}
       {pets.length > 0 && <View style={styles.divider} />}
       {PET_TYPES.map((type) => (
         <TypeTile
           key={type}
-          {...{ type, outdated, edit }}
+          {...{ type, outdated, tapFor }}
           chosen={hasType(type)}
-          count={hasType(type) ? total : counts?.[type]}
+          count={counts?.[type]}
         />
       ))}
     </TileRow>
@@ -110,5 +108,7 @@ export function PetTiles(props: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  // A long name would push the other pets out of view.
+  named: { maxWidth: 112 },
   divider: { width: 1, marginVertical: space.md, backgroundColor: palette.outline, opacity: 0.4 },
 });

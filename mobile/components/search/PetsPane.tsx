@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { MAX_HOUSEHOLD, PET_TYPES, PET_WORDS, readWeightKg, type PetKind } from '@nearpaw/domain';
+import { PetBadge } from '@/components/photos/PetBadge';
 import { Card, Chip, Field, GroupHeading, RowCard, Stepper, Txt } from '@/components/ui';
 import { petIcon, space } from '@/constants';
 import type { EditFilters } from '@/hooks/useSearchFilters';
@@ -72,7 +73,7 @@ export function PetsPane(
           pet && (
             <RowCard
               key={pet.id}
-              icon={petIcon[pet.type]}
+              left={<PetBadge type={pet.type} photoUrl={pet.photoUrl} />}
               title={pet.name}
               subtitle={`${pet.weightKg} kg, from My Pets`}
             />

@@ -30,8 +30,8 @@ export function PlacePrompt({ field, edit }: Props): ReactNode {
             </Txt>
             <Txt variant="small" color="muted">
               {denied
-                ? 'Location is off for Nearpaw. Type a town, postcode or address above.'
-                : 'Type a town, postcode or address above to see caregivers nearby.'}
+                ? 'Location is off for Nearpaw. Type a town, address or US ZIP code above.'
+                : 'Type a town, address or US ZIP code above to see caregivers nearby.'}
             </Txt>
           </View>
         </View>

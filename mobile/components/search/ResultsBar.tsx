@@ -1,7 +1,7 @@
 import { useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo, ActivityIndicator, Platform, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, ActivityIndicator, Platform, StyleSheet } from 'react-native';
 import type { SearchSort } from '@nearpaw/domain';
-import { Icon, Segments, Tap, Txt } from '@/components/ui';
+import { Icon, LeanView, Segments, Tap, Txt } from '@/components/ui';
 import { palette, space } from '@/constants';
 import type { EditFilters } from '@/hooks/useSearchFilters';
 import { caregiversText, type ResultView } from '@/lib/search';
@@ -17,15 +17,19 @@ const VIEWS = [
 ] as const;
 
 interface Props {
+  /** Undefined while a search is under way. */
   total: number | undefined;
-  loading: boolean;
+  /** True once that has lasted long enough to show it. */
+  slow: boolean;
+  failed: boolean;
   sort: SearchSort;
   view: ResultView;
   edit: EditFilters;
 }
 
-export function ResultsBar({ total, loading, sort, view, edit }: Props): ReactNode {
-  const found = loading || total === undefined ? '' : caregiversText(total);
+export function ResultsBar({ total, slow, failed, sort, view, edit }: Props): ReactNode {
+  const unknown = failed ? 'Search failed' : '';
+  const found = total === undefined ? unknown : caregiversText(total);
   const { label, other } = SORTS[sort];
 
   // iOS has no live regions.
@@ -35,32 +39,41 @@ export function ResultsBar({ total, loading, sort, view, edit }: Props): ReactNo
   }, [found]);
 
   return (
-    <View style={styles.bar}>
-      <View style={styles.count}>
+    <LeanView style={styles.bar}>
+      <LeanView style={styles.count}>
         <Txt role="status" aria-live="polite" testID="result-count" bold>
           {found}
         </Txt>
-        {loading && <ActivityIndicator aria-label="Searching" size="small" color={palette.brand} />}
-      </View>
-      <Tap
-        label={`Sort: ${label}`}
-        hint={`Changes to ${SORTS[other].label}`}
-        onPress={() => edit((now) => ({ ...now, sort: other }))}
-        style={styles.sort}
-      >
-        <Icon name="swap-vertical" size={18} color={palette.brand} />
-        <Txt variant="small" color="brand" bold>
-          {label}
-        </Txt>
-      </Tap>
-      <Segments
-        label="Show results as"
-        iconsOnly
-        options={VIEWS}
-        value={view}
-        onChange={(chosen) => edit((now) => ({ ...now, view: chosen }))}
-      />
-    </View>
+        {slow && (
+          <>
+            <ActivityIndicator aria-label="Searching" size="small" color={palette.brand} />
+            <Txt aria-hidden variant="small" color="muted" style={styles.searching}>
+              Searching…
+            </Txt>
+          </>
+        )}
+      </LeanView>
+      <LeanView style={styles.controls}>
+        <Tap
+          label={`Sort: ${label}`}
+          hint={`Changes to ${SORTS[other].label}`}
+          onPress={() => edit((now) => ({ ...now, sort: other }))}
+          style={styles.sort}
+        >
+          <Icon name="swap-vertical" size={18} color={palette.brand} />
+          <Txt variant="small" color="brand" bold>
+            {label}
+          </Txt>
+        </Tap>
+        <Segments
+          label="Show results as"
+          iconsOnly
+          options={VIEWS}
+          value={view}
+          onChange={(chosen) => edit((now) => ({ ...now, view: chosen }))}
+        />
+      </LeanView>
+    </LeanView>
   );
 }
 
@@ -75,5 +88,7 @@ const styles = StyleSheet.create({
     paddingBottom: space.sm,
   },
   count: { flexGrow: 1, flexDirection: 'row', alignItems: 'center' },
+  searching: { marginLeft: space.xs },
+  controls: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   sort: { flexDirection: 'row', alignItems: 'center', gap: space.xxs },
 });

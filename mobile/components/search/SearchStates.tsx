@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Bone, Card, Notice } from '@/components/ui';
 import { radius, space } from '@/constants';
-import { RequestError } from '@/lib/api';
+import { isUnreachable } from '@/lib/api';
 import { HIT_PHOTO_SIZE } from './HitCard';
 
 export function ResultBones({ count = 4 }: { count?: number }): ReactNode {
@@ -22,13 +22,11 @@ export function ResultBones({ count = 4 }: { count?: number }): ReactNode {
   );
 }
 
-export const isOffline = (error: Error): boolean =>
-  error instanceof RequestError && error.status === null;
-
 export function LoadFailed({ error, onRetry }: { error: Error; onRetry: () => void }): ReactNode {
-  const offline = isOffline(error);
+  const offline = isUnreachable(error);
   return (
     <Notice
+      low
       icon={offline ? 'cloud-off-outline' : 'alert-circle-outline'}
       tone={offline ? 'waiting' : 'error'}
       title={offline ? 'No connection' : 'That search didn’t work'}

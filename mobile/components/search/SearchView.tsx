@@ -1,11 +1,14 @@
-import { useRef, useState, type ReactNode } from 'react';
+import { useMemo, useRef, useState, type ReactNode } from 'react';
 import type { PlaceFieldHandle } from '@/components/places';
 import { Screen } from '@/components/ui';
 import { useCaregiverSearch } from '@/hooks/useCaregiverSearch';
+import { useFilterTap } from '@/hooks/useFilterTap';
+import { useLateFlag } from '@/hooks/useLateFlag';
 import { usePrefetch } from '@/hooks/usePrefetch';
 import { useSavedPets } from '@/hooks/useSavedPets';
 import type { EditFilters } from '@/hooks/useSearchFilters';
-import { householdOf, queryOf, withPlace, type SearchFilters } from '@/lib/search';
+import { useStableCallback } from '@/hooks/useStableCallback';
+import { awaitsPets, householdOf, queryOf, withPlace, type SearchFilters } from '@/lib/search';
 import { ChosenFilters } from './ChosenFilters';
 import { NoMatches } from './NoMatches';
 import { PetTiles } from './PetTiles';
@@ -28,24 +31,30 @@ export function SearchView({ filters, edit }: Props): ReactNode {
   const field = useRef<PlaceFieldHandle>(null);
   const { place, petIds, animals, service } = filters;
 
-  const household = householdOf({ petIds, animals }, pets ?? []);
-  // Searching without the chosen pets would list caregivers who can't take them.
-  const awaitsPets = petIds.length > 0 && !pets;
-  const query = awaitsPets ? undefined : queryOf(filters, household);
+  // The compiler leaves this one out, and a reply would then redraw the chips.
+  const household = useMemo(
+    () => householdOf({ petIds, animals }, pets ?? []),
+    [petIds, animals, pets],
+  );
+  const query = queryOf(filters, pets);
+  const tapFor = useFilterTap(filters, pets, edit);
   const search = useCaregiverSearch(query, service);
   const { outdated } = search;
   const findings = query ? search.findings : undefined;
-  const error = awaitsPets ? petsError : search.error;
+  const error = awaitsPets(filters, pets) ? petsError : search.error;
+  const total = outdated ? undefined : findings?.total;
+  const slow = useLateFlag(findings ? outdated : Boolean(place) && !error);
   usePrefetch(findings !== undefined);
 
-  const refresh = (): void => {
+  const openSheet = (pane: RefinePane): void => setSheet({ open: true, pane });
+  const refresh = useStableCallback(() => {
     void refetchPets();
     if (query) search.refresh();
-  };
+  });
 
   function inPlaceOfResults(): ReactNode {
     if (!place) return <PlacePrompt field={field} edit={edit} />;
-    if (findings) return <NoMatches {...{ findings, outdated, household, edit }} />;
+    if (findings) return <NoMatches {...{ findings, outdated, slow, household, edit }} />;
     return error ? <LoadFailed error={error} onRetry={refresh} /> : <ResultBones />;
   }
 
@@ -64,26 +73,23 @@ export function SearchView({ filters, edit }: Props): ReactNode {
       }
     >
       <Results
-        filters={filters}
+        {...{ filters, slow }}
         search={{ ...search, findings, refresh }}
         empty={inPlaceOfResults()}
       >
         <PetTiles
-          {...{ petIds, animals, outdated, edit }}
+          {...{ petIds, animals, tapFor }}
+          outdated={slow}
           pets={pets}
           counts={findings?.counts.petTypes}
-          total={findings?.total}
         />
-        <ServiceTiles {...{ service, outdated, edit }} counts={findings?.counts.services} />
+        <ServiceTiles {...{ service, tapFor }} outdated={slow} counts={findings?.counts.services} />
         {place && (
           <>
-            <ChosenFilters
-              {...{ filters, household, edit }}
-              onOpen={(pane) => setSheet({ open: true, pane })}
-            />
+            <ChosenFilters {...{ filters, household, edit }} onOpen={openSheet} />
             <ResultsBar
-              total={findings?.total}
-              loading={findings ? outdated : !error}
+              {...{ total, slow }}
+              failed={!findings && Boolean(error)}
               sort={filters.sort}
               view={filters.view}
               edit={edit}
@@ -95,7 +101,7 @@ export function SearchView({ filters, edit }: Props): ReactNode {
         <RefineSheet
           {...sheet}
           {...{ place, filters, household, edit }}
-          total={outdated ? undefined : findings?.total}
+          total={total}
           onClose={() => setSheet((now) => ({ ...now, open: false }))}
         />
       )}

@@ -1,8 +1,9 @@
-import { useRef, type ReactNode } from 'react';
-import { StyleSheet, View, type ScrollView } from 'react-native';
-import { Icon, Txt } from '@/components/ui';
+import { useRef, useState, type ReactNode } from 'react';
+import { StyleSheet, type ScrollView } from 'react-native';
+import { Icon, LeanView, Txt } from '@/components/ui';
 import { palette, space, type IconName } from '@/constants';
 import { caregiversText } from '@/lib/search';
+import { MoreHint } from './MoreHint';
 import { SideScroll } from './SideScroll';
 
 interface Props {
@@ -24,27 +25,45 @@ export const tileSpeech = (label: string, count: number | undefined, outdated: b
 
 export function TileRow({ title, label, firstChosen, note, children }: Props): ReactNode {
   const row = useRef<ScrollView>(null);
-  const revealChosen = (): void => {
+  const extent = useRef({ offset: 0, view: Infinity, content: 0 });
+  const [goesOn, setGoesOn] = useState(false);
+  const measured = (change: Partial<typeof extent.current>): void => {
+    const { offset, view, content } = Object.assign(extent.current, change);
+    // The last of the content is padding.
+    setGoesOn(offset + view < content - space.md);
+  };
+  const revealChosen = (content: number): void => {
+    measured({ content });
     if (firstChosen < TILES_IN_VIEW) return;
     row.current?.scrollTo({ x: (firstChosen - 1) * TILE_PITCH, animated: false });
   };
   return (
-    <View role="group" aria-label={label}>
-      <SideScroll ref={row} onContentSizeChange={revealChosen} contentContainerStyle={styles.tiles}>
-        <Txt aria-hidden variant="small" color="muted" bold style={styles.title}>
-          {title}
-        </Txt>
-        {children}
-      </SideScroll>
+    <LeanView role="group" aria-label={label}>
+      <LeanView>
+        <SideScroll
+          ref={row}
+          onContentSizeChange={revealChosen}
+          onLayout={({ nativeEvent }) => measured({ view: nativeEvent.layout.width })}
+          onScroll={({ nativeEvent }) => measured({ offset: nativeEvent.contentOffset.x })}
+          scrollEventThrottle={50}
+          contentContainerStyle={styles.tiles}
+        >
+          <Txt aria-hidden variant="small" color="muted" bold style={styles.title}>
+            {title}
+          </Txt>
+          {children}
+        </SideScroll>
+        {goesOn && <MoreHint />}
+      </LeanView>
       {note && (
-        <View style={styles.note}>
+        <LeanView style={styles.note}>
           <Icon name={note.icon} size={16} color={palette.brand} />
           <Txt variant="small" color="muted" style={styles.noteText}>
             {note.text}
           </Txt>
-        </View>
+        </LeanView>
       )}
-    </View>
+    </LeanView>
   );
 }
 

@@ -1,10 +1,13 @@
+import { useIsFocused } from '@react-navigation/native';
 import { Suspense, type ReactElement, type ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
+import { InViewContext } from '@/components/ui';
 import { palette } from '@/constants';
 import { CrashGuard } from './CrashGuard';
 
 /** Keeps one screen's crash or download from taking the navigator with it. */
 export function ScreenFrame({ children }: { children: ReactNode }): ReactElement {
+  const inView = useIsFocused();
   const waiting = (
     <ActivityIndicator
       aria-label="Loading"
@@ -14,9 +17,11 @@ export function ScreenFrame({ children }: { children: ReactNode }): ReactElement
     />
   );
   return (
-    <CrashGuard>
-      <Suspense fallback={waiting}>{children}</Suspense>
-    </CrashGuard>
+    <InViewContext value={inView}>
+      <CrashGuard>
+        <Suspense fallback={waiting}>{children}</Suspense>
+      </CrashGuard>
+    </InViewContext>
   );
 }
 

@@ -1,11 +1,23 @@
 import type { ComponentProps, ReactElement } from 'react';
 import { GradientHeader } from '@/components/ui';
 import { useAccount } from '@/hooks/useAccount';
+import { BellButton } from './BellButton';
 
 type Props = Omit<ComponentProps<typeof GradientHeader>, 'avatar' | 'onBack'>;
 
-/** The head of every tab: the user's avatar, a title, and round buttons such as the bell in `right`. */
-export function TabHeader(props: Props): ReactElement {
+/** The head of every tab: the user's avatar, a title, any round buttons in `right`, and the bell. */
+export function TabHeader({ right, ...header }: Props): ReactElement {
   const { displayName = '', avatarUrl } = useAccount().data ?? {};
-  return <GradientHeader {...props} avatar={{ name: displayName, uri: avatarUrl }} />;
+  return (
+    <GradientHeader
+      {...header}
+      avatar={{ name: displayName, uri: avatarUrl }}
+      right={
+        <>
+          {right}
+          <BellButton />
+        </>
+      }
+    />
+  );
 }

@@ -1,3 +1,4 @@
+export { BellButton } from './BellButton';
 export { CrashGuard } from './CrashGuard';
 export { PhoneColumn } from './PhoneColumn';
 export { ScreenFrame } from './ScreenFrame';

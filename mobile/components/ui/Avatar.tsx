@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
+import { thumbnailUrl } from '@nearpaw/domain';
 import { palette, radius, type IconName } from '@/constants';
+import { Emblem } from './Emblem';
 import { Icon } from './Icon';
 import { Photo } from './Photo';
-import { Txt } from './Txt';
 
 interface Props {
   name: string;
@@ -18,7 +19,7 @@ export function Avatar({ name, uri, icon, size = 44, ringed }: Props): ReactElem
   const [initial = ''] = name.trim();
   return (
     <Photo
-      uri={uri}
+      uri={uri && thumbnailUrl(uri)}
       style={[
         { width: size, height: size, borderRadius: radius.pill },
         ringed && { borderWidth: 2, borderColor: palette.onBrand },
@@ -27,14 +28,13 @@ export function Avatar({ name, uri, icon, size = 44, ringed }: Props): ReactElem
         icon ? (
           <Icon name={icon} size={size * 0.55} color={palette.brand} />
         ) : (
-          <Txt
+          <Emblem
+            text={initial.toUpperCase()}
             color="brandDark"
             bold
             allowFontScaling={false}
             style={{ fontSize: size * 0.4, lineHeight: size * 0.55 }}
-          >
-            {initial.toUpperCase()}
-          </Txt>
+          />
         )
       }
     />

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { palette, radius, space, TOUCH_TARGET, type ColorName, type IconName } from '@/constants';
+import { useOnline } from '@/hooks/useOnline';
 import { Icon } from './Icon';
 import { Tap, type TapProps } from './Tap';
 import { Txt } from './Txt';
@@ -18,19 +19,32 @@ interface Props extends Omit<TapProps, 'children' | 'selected'> {
   icon?: IconName;
   /** A 44-high pill in place of the 52-high block. */
   compact?: boolean;
+  /** For a control that writes: it is disabled while the app is offline. */
+  needsConnection?: boolean;
 }
 
-export function Button({ variant = 'primary', icon, compact, style, ...tap }: Props): ReactElement {
+export function Button({
+  variant = 'primary',
+  icon,
+  compact,
+  needsConnection,
+  style,
+  ...tap
+}: Props): ReactElement {
+  const waits = !useOnline() && needsConnection;
+  const glyph = waits && !compact ? 'cloud-off-outline' : icon;
   const { ground, ink } = KINDS[variant];
   return (
     <Tap
       {...tap}
+      disabled={tap.disabled || waits}
+      hint={waits ? 'Needs a connection' : tap.hint}
       style={[styles.block, compact && styles.pill, { backgroundColor: palette[ground] }, style]}
     >
       {tap.busy ? (
         <ActivityIndicator aria-hidden color={palette[ink]} />
       ) : (
-        icon && <Icon name={icon} color={palette[ink]} />
+        glyph && <Icon name={glyph} color={palette[ink]} />
       )}
       <Txt variant={compact ? 'body' : 'heading'} color={ink} bold center style={styles.label}>
         {tap.label}

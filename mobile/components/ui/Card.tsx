@@ -1,13 +1,15 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import { StyleSheet, type ViewProps } from 'react-native';
 import { palette, radius, shadow, space, type IconName, type Tint } from '@/constants';
+import { useOnline } from '@/hooks/useOnline';
 import { Icon } from './Icon';
 import { IconBadge } from './IconBadge';
+import { LeanView } from './lean';
 import { Tap } from './Tap';
 import { Txt } from './Txt';
 
 export function Card({ style, ...view }: ViewProps): ReactElement {
-  return <View {...view} style={[styles.card, style]} />;
+  return <LeanView {...view} style={[styles.card, style]} />;
 }
 
 interface RowProps {
@@ -23,6 +25,8 @@ interface RowProps {
   /** What a screen reader says; by default the title and subtitle. */
   label?: string;
   disabled?: boolean;
+  /** For a control that writes: it is disabled while the app is offline. */
+  needsConnection?: boolean;
 }
 
 export function RowCard({
@@ -33,25 +37,33 @@ export function RowCard({
   left,
   right,
   onPress,
-  label = subtitle ? `${title}, ${subtitle}` : title,
+  label,
   disabled,
+  needsConnection,
 }: RowProps): ReactElement {
+  const online = useOnline();
+  const said = subtitle ? `${title}, ${subtitle}` : title;
   const content = (
     <>
       {left ?? (icon && <IconBadge icon={icon} tint={tint} />)}
-      <View style={styles.words}>
+      <LeanView style={styles.words}>
         <Txt bold>{title}</Txt>
         {subtitle ? (
           <Txt variant="small" color="muted">
             {subtitle}
           </Txt>
         ) : null}
-      </View>
+      </LeanView>
       {right ?? (onPress && <Icon name="chevron-right" color={palette.muted} />)}
     </>
   );
   return onPress ? (
-    <Tap label={label} onPress={onPress} disabled={disabled} style={[styles.card, styles.row]}>
+    <Tap
+      label={label ?? said}
+      onPress={onPress}
+      disabled={disabled || (needsConnection && !online)}
+      style={[styles.card, styles.row]}
+    >
       {content}
     </Tap>
   ) : (

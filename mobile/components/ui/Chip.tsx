@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { palette, radius, space, TOUCH_TARGET, type IconName } from '@/constants';
 import { Icon } from './Icon';
+import { LeanView } from './lean';
 import { Tap, type TapProps } from './Tap';
 import { Txt } from './Txt';
 
@@ -16,8 +17,8 @@ interface Props extends Omit<TapProps, 'children' | 'style'> {
 export function Chip({ icon, spoken, onRemove, label, ...tap }: Props): ReactElement {
   const ink = tap.selected ? 'onBrand' : 'text';
   return (
-    <View style={styles.chip}>
-      <View style={[styles.pill, tap.selected && styles.chosen]} />
+    <LeanView style={styles.chip}>
+      <LeanView style={[styles.pill, tap.selected && styles.chosen]} />
       <Tap {...tap} label={spoken ?? label} style={[styles.body, onRemove && styles.beforeCross]}>
         {icon && (
           <Icon name={icon} size={16} color={tap.selected ? palette.onBrand : palette.brand} />
@@ -31,7 +32,7 @@ export function Chip({ icon, spoken, onRemove, label, ...tap }: Props): ReactEle
           <Icon name="close-circle" size={18} color={palette[ink]} />
         </Tap>
       )}
-    </View>
+    </LeanView>
   );
 }
 

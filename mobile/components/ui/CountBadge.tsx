@@ -1,16 +1,20 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { palette, radius, space } from '@/constants';
-import { Txt } from './Txt';
+import { Emblem } from './Emblem';
 
 /** The red count on the top right corner of its parent, whose label must say the number too. */
 export function CountBadge({ count }: { count: number }): ReactElement | null {
   if (count <= 0) return null;
   return (
     <View aria-hidden style={styles.badge}>
-      <Txt variant="tiny" color="onBrand" bold maxFontSizeMultiplier={1.3}>
-        {count > 99 ? '99+' : count}
-      </Txt>
+      <Emblem
+        text={count > 99 ? '99+' : String(count)}
+        variant="tiny"
+        color="onBrand"
+        bold
+        maxFontSizeMultiplier={1.3}
+      />
     </View>
   );
 }

@@ -4,15 +4,19 @@ import {
   useId,
   useLayoutEffect,
   useState,
+  type Dispatch,
   type ReactElement,
   type ReactNode,
+  type SetStateAction,
 } from 'react';
+import { tones } from '@/constants';
 import { ConfirmDialog } from './ConfirmDialog';
 import {
   FeedbackContext,
   OverlayContext,
   type Feedback,
   type Question,
+  type ToastKind,
   type ToastNote,
 } from './feedbackContext';
 import { ToastCard } from './ToastCard';
@@ -21,8 +25,35 @@ interface OpenQuestion extends Question {
   settle: (agreed: boolean) => void;
 }
 
+const LOOKS = {
+  success: { icon: 'check', tint: tones.brand },
+  error: { icon: 'alert-circle-outline', tint: tones.error },
+  info: { icon: 'information-outline', tint: tones.info },
+} as const;
+
+const BRIEF_MS = 4000;
+const LONG_MS = 7000;
+
+/** Drops a note once it has been in view for this long, or has made way: it never comes back. */
+function useShownFor<Note extends object>(
+  ms: number,
+  shown: Note | undefined,
+  set: Dispatch<SetStateAction<Note | undefined>>,
+): void {
+  useEffect(() => {
+    if (!shown) return undefined;
+    const drop = (): void => set((note) => (note === shown ? undefined : note));
+    const timer = setTimeout(drop, ms);
+    return () => {
+      clearTimeout(timer);
+      drop();
+    };
+  }, [ms, shown, set]);
+}
+
 export function FeedbackProvider({ children }: { children: ReactNode }): ReactElement {
-  const [toast, setToast] = useState<ToastNote>();
+  const [toast, setToast] = useState<{ kind: ToastKind; message: string }>();
+  const [news, setNews] = useState<ToastNote>();
   const [questions, setQuestions] = useState<OpenQuestion[]>([]);
   const [owners, setOwners] = useState<string[]>([]);
 
@@ -31,6 +62,7 @@ export function FeedbackProvider({ children }: { children: ReactNode }): ReactEl
       success: (message) => setToast({ kind: 'success', message }),
       error: (message) => setToast({ kind: 'error', message }),
       info: (message) => setToast({ kind: 'info', message }),
+      news: setNews,
     },
     confirm: (question) =>
       new Promise((settle) => setQuestions((open) => [...open, { ...question, settle }])),
@@ -40,16 +72,22 @@ export function FeedbackProvider({ children }: { children: ReactNode }): ReactEl
     },
   }));
 
-  useEffect(() => {
-    if (!toast) return undefined;
-    const timer = setTimeout(() => setToast(undefined), toast.kind === 'error' ? 7000 : 4000);
-    return () => clearTimeout(timer);
-  }, [toast]);
-
   const [question] = questions;
+  const owner = owners.at(-1);
+  const shownNews = toast || question || owner ? undefined : news;
+  useShownFor(toast?.kind === 'error' ? LONG_MS : BRIEF_MS, toast, setToast);
+  useShownFor(LONG_MS, shownNews, setNews);
+
   const overlay = (
     <>
-      {toast && <ToastCard {...toast} onDismiss={() => setToast(undefined)} />}
+      {toast && (
+        <ToastCard
+          {...LOOKS[toast.kind]}
+          message={toast.message}
+          onDismiss={() => setToast(undefined)}
+        />
+      )}
+      {shownNews && <ToastCard {...shownNews} onDismiss={() => setNews(undefined)} />}
       {question && (
         <ConfirmDialog
           {...question}
@@ -61,7 +99,6 @@ export function FeedbackProvider({ children }: { children: ReactNode }): ReactEl
       )}
     </>
   );
-  const owner = owners.at(-1);
 
   return (
     <FeedbackContext value={feedback}>

@@ -1,5 +1,6 @@
 import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import {
+  Platform,
   StyleSheet,
   TextInput,
   View,
@@ -86,6 +87,7 @@ export function Field({
           hideLabel && styles.bare,
           focused && styles.focused,
           Boolean(error) && styles.wrong,
+          Boolean(error) && focused && styles.wrongRing,
         ]}
       >
         {icon && <Icon name={icon} color={palette.brand} />}
@@ -139,6 +141,7 @@ const styles = StyleSheet.create({
     boxShadow: `0 0 0 1px ${palette.brand}`,
   },
   wrong: { borderColor: palette.error },
+  wrongRing: { boxShadow: `0 0 0 1px ${palette.error}` },
   input: {
     flex: 1,
     minWidth: 0,
@@ -151,6 +154,8 @@ const styles = StyleSheet.create({
     // The box shows the focus, so the browser's ring would double it.
     outlineStyle: 'solid',
     outlineWidth: 0,
+    // When a browser scrolls to the field, its label and its error come too.
+    ...Platform.select({ web: { scrollMarginBlock: space.xxl } as object }),
   },
   tall: { minHeight: 104, textAlignVertical: 'top' },
   unit: { paddingRight: INSET },

@@ -5,6 +5,7 @@ import { palette, radius, space, TOUCH_TARGET } from '@/constants';
 import { Avatar } from './Avatar';
 import { BrandGround } from './BrandGround';
 import { RoundButton } from './RoundButton';
+import { Pinned, useLargeText } from './textScale';
 import { Txt } from './Txt';
 
 interface Props {
@@ -27,23 +28,32 @@ export function GradientHeader({
   children,
 }: Props): ReactElement {
   const { top } = useSafeAreaInsets();
+  const large = useLargeText();
   return (
     <BrandGround style={[styles.header, { paddingTop: top + GAP }]}>
       <View style={styles.row}>
         {onBack && <RoundButton icon="chevron-left" label="Back" onPress={onBack} />}
-        {avatar && <Avatar {...avatar} ringed />}
-        <View style={styles.words}>
-          <Txt role="heading" variant="heading" color="onBrand" numberOfLines={2}>
-            {title}
-          </Txt>
-          {pill ? (
-            <View style={styles.pill}>
-              <Txt variant="tiny" color="onBrand" numberOfLines={1}>
-                {pill}
-              </Txt>
-            </View>
-          ) : null}
-        </View>
+        {avatar && !large && <Avatar {...avatar} ringed />}
+        <Pinned>
+          <View style={styles.words}>
+            <Txt
+              role="heading"
+              variant="heading"
+              color="onBrand"
+              numberOfLines={2}
+              style={styles.title}
+            >
+              {title}
+            </Txt>
+            {pill ? (
+              <View style={styles.pill}>
+                <Txt variant="tiny" color="onBrand" numberOfLines={1}>
+                  {pill}
+                </Txt>
+              </View>
+            ) : null}
+          </View>
+        </Pinned>
         {right}
       </View>
       {children}
@@ -63,6 +73,8 @@ const styles = StyleSheet.create({
   },
   row: { minHeight: TOUCH_TARGET, flexDirection: 'row', alignItems: 'center', gap: GAP },
   words: { flex: 1, alignItems: 'flex-start' },
+  // Two lines fit in the row, so the screen doesn't jump when a title comes to wrap.
+  title: { lineHeight: TOUCH_TARGET / 2 },
   pill: {
     maxWidth: '100%',
     paddingHorizontal: space.sm,

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { palette, radius, space, type IconName } from '@/constants';
 import { BrandGround } from './BrandGround';
 import { Icon } from './Icon';
+import { useLargeText } from './textScale';
 import { TitleBlock } from './TitleBlock';
 import { Txt } from './Txt';
 
@@ -16,6 +17,7 @@ interface Props {
 }
 
 export function HeroCard({ title, subtitle, left, right, stats, children }: Props): ReactElement {
+  const large = useLargeText();
   return (
     <BrandGround style={styles.card}>
       <View style={styles.paw}>
@@ -23,7 +25,12 @@ export function HeroCard({ title, subtitle, left, right, stats, children }: Prop
       </View>
       <View style={styles.top}>
         {left}
-        <TitleBlock look="hero" title={title} line={subtitle} style={styles.words} />
+        <TitleBlock
+          look="hero"
+          title={title}
+          line={subtitle}
+          style={[styles.words, large && styles.ownLine]}
+        />
         {right}
       </View>
       {stats && (
@@ -51,8 +58,15 @@ export function HeroCard({ title, subtitle, left, right, stats, children }: Prop
 const styles = StyleSheet.create({
   card: { padding: space.md, gap: space.md, borderRadius: radius.xl },
   paw: { position: 'absolute', top: -space.xs, right: space.xs, transform: [{ rotate: '18deg' }] },
-  top: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.md },
+  top: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: space.md,
+    rowGap: space.sm,
+  },
   words: { flex: 1, minWidth: '45%' },
+  ownLine: { minWidth: '100%' },
   stats: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
   stat: {
     flexGrow: 1,

@@ -2,6 +2,7 @@ import { createContext, use, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Calendar from 'react-native-calendars/src/calendar';
 import { palette, radius, space } from '@/constants';
+import { weekStart } from '@/lib/weekStart';
 import { spanAfterTap, spanHolds, type DaySpan } from './dayRange';
 import { RoundButton } from './RoundButton';
 import { Tap } from './Tap';
@@ -60,7 +61,9 @@ function DayCell({ date }: { date?: { dateString: string; day: number } }): Reac
   );
 }
 
-const WEEKDAYS = ['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun'];
+const FIRST_DAY = weekStart();
+const FROM_SUNDAY = ['Sun', 'Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat'];
+const WEEKDAYS = [...FROM_SUNDAY.slice(FIRST_DAY), ...FROM_SUNDAY.slice(0, FIRST_DAY)];
 
 interface HeadProps {
   month: { toString: (pattern: string) => string };
@@ -93,7 +96,14 @@ function MonthHead({ month, addMonth }: HeadProps): ReactElement {
       </View>
       <View aria-hidden style={styles.row}>
         {WEEKDAYS.map((name) => (
-          <Txt key={name} variant="tiny" color="muted" center style={styles.cell}>
+          <Txt
+            key={name}
+            variant="tiny"
+            color="muted"
+            center
+            maxFontSizeMultiplier={1.5}
+            style={styles.cell}
+          >
             {name}
           </Txt>
         ))}
@@ -109,7 +119,7 @@ export function MonthGrid(props: MonthGridProps): ReactElement {
     <GridContext value={props}>
       <Calendar
         current={props.value?.start ?? props.minDate}
-        firstDay={1}
+        firstDay={FIRST_DAY}
         hideExtraDays
         dayComponent={DayCell}
         customHeader={MonthHead}

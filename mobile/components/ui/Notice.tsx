@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { palette, space, tones, type IconName, type Tone } from '@/constants';
 import { Button } from './Button';
 import { IconBadge } from './IconBadge';
@@ -11,16 +11,21 @@ interface Props {
   message?: string;
   tone?: Tone;
   action?: { label: string; onPress: () => void };
+  /** For a place low on the screen. On a short one, the words then come first, with no picture. */
+  low?: boolean;
   children?: ReactNode;
 }
 
+const SHORT_SCREEN = 700;
 const MINT = { ink: palette.brand, ground: palette.brandHalo };
 
 /** Fills the place of content that is empty or failed, and says what to do next. */
-export function Notice({ icon, title, message, tone, action, children }: Props): ReactElement {
+export function Notice({ icon, title, message, tone, action, low, children }: Props): ReactElement {
+  const { height } = useWindowDimensions();
+  const cramped = low && height < SHORT_SCREEN;
   return (
-    <View style={styles.notice}>
-      <IconBadge icon={icon} tint={tone ? tones[tone] : MINT} size={72} round />
+    <View style={[styles.notice, cramped && styles.cramped]}>
+      {!cramped && <IconBadge icon={icon} tint={tone ? tones[tone] : MINT} size={72} round />}
       <TitleBlock
         look="centred"
         title={title}
@@ -42,6 +47,7 @@ const styles = StyleSheet.create({
     gap: space.md,
     padding: space.lg,
   },
+  cramped: { paddingTop: 0 },
   words: { gap: space.xs, maxWidth: '100%' },
   action: { paddingHorizontal: space.lg },
 });

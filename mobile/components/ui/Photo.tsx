@@ -1,10 +1,11 @@
-import { Image } from 'expo-image';
-import { useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { onlineManager } from '@tanstack/react-query';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { palette, type IconName } from '@/constants';
 import { serverUrl } from '@/lib/api';
 import { Icon } from './Icon';
-import { useStillness } from './motion';
+import { LeanView } from './lean';
+import { PhotoImage } from './PhotoImage';
 
 interface Props {
   /** A whole address, or a path from the server. */
@@ -19,9 +20,12 @@ interface Props {
 
 export function Photo({ uri, label, icon = 'paw', fallback, style }: Props): ReactElement {
   const [failed, setFailed] = useState<string>();
-  const still = useStillness();
+  useEffect(
+    () => (failed ? onlineManager.subscribe((back) => back && setFailed(undefined)) : undefined),
+    [failed],
+  );
   return (
-    <View
+    <LeanView
       {...(label
         ? { accessible: true, role: 'img', 'aria-label': label }
         : { 'aria-hidden': true })}
@@ -29,16 +33,9 @@ export function Photo({ uri, label, icon = 'paw', fallback, style }: Props): Rea
     >
       {fallback ?? <Icon name={icon} size={28} color={palette.brand} />}
       {uri && uri !== failed ? (
-        <Image
-          source={{ uri: serverUrl(uri) }}
-          recyclingKey={uri}
-          accessibilityLabel=""
-          transition={still ? 0 : 150}
-          onError={() => setFailed(uri)}
-          style={StyleSheet.absoluteFill}
-        />
+        <PhotoImage uri={serverUrl(uri)} onError={() => setFailed(uri)} />
       ) : null}
-    </View>
+    </LeanView>
   );
 }
 

@@ -1,10 +1,11 @@
 import type { FetchStatus } from '@tanstack/react-query';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { RequestError } from '@/lib/api';
-import { Banner } from './Banner';
+import { useOnline } from '@/hooks/useOnline';
+import { isUnreachable, NOT_KEPT } from '@/lib/api';
 import { BoneRows } from './Bone';
 import { Notice } from './Notice';
+import { RefreshFailure } from './offline';
 
 interface Props<Data> {
   query: {
@@ -31,25 +32,35 @@ export function QueryView<Data>({
   isEmpty = isEmptyList,
   children,
 }: Props<Data>): ReactElement {
+  const online = useOnline();
   const retry = { label: 'Try again', onPress: () => void refetch() };
-  const unreachable = error instanceof RequestError && error.status === null;
+  const failure = fetchStatus === 'idle' ? error : null;
   if (data !== undefined) {
     return (
       <>
-        {error && fetchStatus === 'idle' && (
-          <Banner kind={unreachable ? 'offline' : 'error'} message={error.message} action={retry} />
-        )}
+        {failure && <RefreshFailure error={failure} onRetry={retry.onPress} />}
         {empty && isEmpty(data) ? empty : children(data)}
       </>
     );
   }
-  if (error && fetchStatus === 'idle') {
+  if (!online || isUnreachable(failure)) {
     return (
       <Notice
-        icon={unreachable ? 'cloud-off-outline' : 'alert-circle-outline'}
-        tone={unreachable ? 'waiting' : 'error'}
-        title={unreachable ? 'Offline' : 'That didn’t load'}
-        message={error.message}
+        icon="cloud-off-outline"
+        tone="waiting"
+        title={online ? 'No connection' : 'Not saved on this device'}
+        message={online ? failure?.message : NOT_KEPT}
+        action={retry}
+      />
+    );
+  }
+  if (failure) {
+    return (
+      <Notice
+        icon="alert-circle-outline"
+        tone="error"
+        title="That didn’t load"
+        message={failure.message}
         action={retry}
       />
     );

@@ -11,6 +11,8 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { palette, radius, shadow, space } from '@/constants';
+import { OfflineBanner } from './offline';
+import { Pinned } from './textScale';
 
 interface Props {
   /** Fixed above the content. It keeps itself clear of the status bar. */
@@ -22,9 +24,13 @@ interface Props {
   scrollRef?: Ref<ScrollView>;
   onRefresh?: () => void;
   refreshing?: boolean;
+  /** What the Offline banner says here. */
+  offlineNote?: string;
   contentStyle?: StyleProp<ViewStyle>;
   children: ReactNode;
 }
+
+const READ_ONLY = 'Only saved data shows. Changes need a connection.';
 
 export function Screen({
   header,
@@ -33,6 +39,7 @@ export function Screen({
   scrollRef,
   onRefresh,
   refreshing = false,
+  offlineNote = READ_ONLY,
   contentStyle,
   children,
 }: Props): ReactElement {
@@ -42,9 +49,14 @@ export function Screen({
   return (
     <KeyboardAvoidingView
       behavior="padding"
+      // The keyboard covers the home bar, so the room kept for that slides under it.
+      keyboardVerticalOffset={footer && !aboveTabs ? -insets.bottom : 0}
       style={[styles.page, !header && { paddingTop: insets.top }]}
     >
       {header}
+      <Pinned>
+        <OfflineBanner message={offlineNote} style={styles.offline} />
+      </Pinned>
       {scroll ? (
         <ScrollView
           ref={scrollRef}
@@ -64,7 +76,9 @@ export function Screen({
         <View style={[styles.fill, contentStyle]}>{children}</View>
       )}
       {footer ? (
-        <View style={[styles.footer, { paddingBottom: space.md + bottom }]}>{footer}</View>
+        <View style={[styles.footer, { paddingBottom: space.md + bottom }]}>
+          <Pinned>{footer}</Pinned>
+        </View>
       ) : null}
     </KeyboardAvoidingView>
   );
@@ -73,6 +87,7 @@ export function Screen({
 const styles = StyleSheet.create({
   page: { flex: 1, backgroundColor: palette.page },
   fill: { flex: 1 },
+  offline: { marginHorizontal: space.md, marginTop: space.sm },
   content: { flexGrow: 1, padding: space.md, gap: space.md },
   footer: {
     padding: space.md,

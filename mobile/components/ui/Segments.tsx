@@ -67,7 +67,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: space.xs,
-    paddingHorizontal: space.sm,
+    paddingHorizontal: space.xxs,
     borderRadius: radius.md - space.xxs,
     borderWidth: 1,
     borderColor: palette.clear,

@@ -7,6 +7,7 @@ import { FeedbackOutlet } from './FeedbackProvider';
 import { IconBadge } from './IconBadge';
 import { NATIVE_DRIVER, useStillness } from './motion';
 import { RoundButton } from './RoundButton';
+import { Pinned, Unpinned, useLargeText } from './textScale';
 import { TitleBlock } from './TitleBlock';
 
 interface Props {
@@ -40,6 +41,7 @@ export function Sheet({
   const [shown, setShown] = useState(open);
   const [opacity] = useState(() => new Animated.Value(0));
   const slideMs = useStillness() ? 1 : SLIDE_MS;
+  const large = useLargeText();
   if (open && !shown) setShown(true);
 
   useEffect(() => {
@@ -59,8 +61,10 @@ export function Sheet({
     <BrandGround style={styles.head}>
       <View style={styles.grip} />
       <View style={styles.row}>
-        {icon && <IconBadge icon={icon} tint={ON_GRADIENT} />}
-        <TitleBlock look="sheet" title={title} line={subtitle} style={styles.words} />
+        {icon && !large && <IconBadge icon={icon} tint={ON_GRADIENT} />}
+        <Pinned>
+          <TitleBlock look="sheet" title={title} line={subtitle} style={styles.words} />
+        </Pinned>
         <RoundButton icon="close" label="Close" disabled={locked} onPress={close} />
       </View>
     </BrandGround>
@@ -79,17 +83,20 @@ export function Sheet({
         onResponderRelease={close}
         style={[StyleSheet.absoluteFill, styles.scrim, { opacity }]}
       />
-      <KeyboardAvoidingView behavior="padding" style={styles.column}>
-        <Suspense>
-          <SheetPanel
-            {...{ open, slideMs, head, footer }}
-            onDragAway={locked ? undefined : onClose}
-          >
-            {children}
-          </SheetPanel>
-        </Suspense>
-        <FeedbackOutlet />
-      </KeyboardAvoidingView>
+      <Unpinned>
+        <KeyboardAvoidingView behavior="padding" style={styles.column}>
+          <Suspense>
+            <SheetPanel
+              {...{ open, slideMs, head }}
+              footer={footer && <Pinned>{footer}</Pinned>}
+              onDragAway={locked ? undefined : onClose}
+            >
+              {children}
+            </SheetPanel>
+          </Suspense>
+          <FeedbackOutlet />
+        </KeyboardAvoidingView>
+      </Unpinned>
     </Modal>
   );
 }

@@ -1,7 +1,7 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { palette, radius, shadow, space, type IconName } from '@/constants';
+import { MAX_PINNED_TEXT_SCALE, palette, radius, shadow, space, type IconName } from '@/constants';
 import { CountBadge } from './CountBadge';
 import { Icon } from './Icon';
 import { Tap } from './Tap';
@@ -65,7 +65,8 @@ export function TabBar({
                 color={ink}
                 bold={focused}
                 numberOfLines={1}
-                maxFontSizeMultiplier={1.4}
+                adjustsFontSizeToFit
+                maxFontSizeMultiplier={MAX_PINNED_TEXT_SCALE}
               >
                 {title}
               </Txt>

@@ -1,6 +1,6 @@
 import { ImpactFeedbackStyle, impactAsync } from 'expo-haptics';
 import type { ReactElement, ReactNode } from 'react';
-import { Platform, type StyleProp, type ViewStyle } from 'react-native';
+import { Platform, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { TOUCH_TARGET } from '@/constants';
 import { SinkingPressable } from './SinkingPressable';
 
@@ -8,6 +8,8 @@ export interface TapProps {
   /** What a screen reader says. */
   label: string;
   onPress: () => void;
+  /** Called as the finger lands, which may yet turn out to be a scroll. */
+  onPressIn?: () => void;
   role?: 'button' | 'link' | 'checkbox' | 'radio' | 'switch' | 'tab';
   /** Whether it is chosen. Exposed as the state that its role has: checked, selected or pressed. */
   selected?: boolean;
@@ -29,22 +31,11 @@ function choiceState(role: TapProps['role'], selected: boolean | undefined): obj
     : { 'aria-selected': selected };
 }
 
-/** react-native-web answers the space bar only on buttons. */
-function spaceBar(role: TapProps['role'], press: () => void): object | undefined {
-  if (Platform.OS !== 'web' || role === 'button' || role === 'link') return undefined;
-  return {
-    onKeyDown: (event: { key: string; repeat: boolean; preventDefault: () => void }) => {
-      if (event.key !== ' ') return;
-      event.preventDefault();
-      if (!event.repeat) press();
-    },
-  };
-}
-
 /** The one pressable. */
 export function Tap({
   label,
   onPress,
+  onPressIn,
   role = 'button',
   selected,
   expanded,
@@ -71,17 +62,18 @@ export function Tap({
       aria-busy={busy}
       accessibilityHint={hint}
       {...choiceState(role, selected)}
-      {...spaceBar(role, press)}
       disabled={inert}
       testID={testID}
       onPress={press}
-      style={[
-        { minWidth: TOUCH_TARGET, minHeight: TOUCH_TARGET },
-        style,
-        disabled && { opacity: 0.5 },
-      ]}
+      onPressIn={onPressIn}
+      style={[styles.target, style, disabled && styles.disabled]}
     >
       {children}
     </SinkingPressable>
   );
 }
+
+const styles = StyleSheet.create({
+  target: { minWidth: TOUCH_TARGET, minHeight: TOUCH_TARGET },
+  disabled: { opacity: 0.5 },
+});

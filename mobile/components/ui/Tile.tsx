@@ -1,7 +1,18 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { palette, radius, shadow, space, tones, type IconName, type Tint } from '@/constants';
+import { StyleSheet } from 'react-native';
+import {
+  MAX_PINNED_TEXT_SCALE,
+  OUTDATED_OPACITY,
+  palette,
+  radius,
+  shadow,
+  space,
+  tones,
+  type IconName,
+  type Tint,
+} from '@/constants';
 import { Icon } from './Icon';
+import { LeanView } from './lean';
 import { Tap, type TapProps } from './Tap';
 import { Txt } from './Txt';
 
@@ -35,23 +46,28 @@ export function Tile({
   const shown = count === 0 ? tones.neutral : tint;
   return (
     <Tap {...tap} role={role} label={said} style={[styles.tile, selected && styles.on, style]}>
-      <View style={[styles.disc, { backgroundColor: selected ? palette.glass : shown.ground }]}>
+      <LeanView style={[styles.disc, { backgroundColor: selected ? palette.glass : shown.ground }]}>
         {picture ?? <Icon name={icon} color={selected ? palette.onBrand : shown.ink} />}
-      </View>
+      </LeanView>
       <Txt variant="tiny" color={selected ? 'onBrand' : ink} bold numberOfLines={1}>
         {label}
       </Txt>
       {count !== undefined && (
-        <View style={[styles.corner, styles.count, countOutdated && styles.outdated]}>
-          <Txt variant="tiny" color={count === 0 ? 'muted' : 'brandDark'} bold>
-            {count > 999 ? '999+' : count}
-          </Txt>
-        </View>
+        <Txt
+          variant="tiny"
+          color={count === 0 ? 'muted' : 'brandDark'}
+          bold
+          center
+          maxFontSizeMultiplier={MAX_PINNED_TEXT_SCALE}
+          style={[styles.count, countOutdated && styles.outdated]}
+        >
+          {count > 999 ? '999+' : count}
+        </Txt>
       )}
       {selected && (
-        <View style={[styles.corner, styles.tick]}>
+        <LeanView style={styles.tick}>
           <Icon name="check" size={14} color={palette.onBrand} />
-        </View>
+        </LeanView>
       )}
     </Tap>
   );
@@ -60,7 +76,7 @@ export function Tile({
 const styles = StyleSheet.create({
   tile: {
     minWidth: 64,
-    maxWidth: 160,
+
     minHeight: 64,
     alignItems: 'center',
     justifyContent: 'center',
@@ -81,17 +97,18 @@ const styles = StyleSheet.create({
     borderRadius: radius.pill,
     overflow: 'hidden',
   },
-  corner: { position: 'absolute', top: space.xxs },
   count: {
+    position: 'absolute',
+    top: space.xxs,
     right: space.xxs,
     minWidth: 18,
-    alignItems: 'center',
+    overflow: 'hidden',
     paddingHorizontal: space.xxs + 1,
     borderRadius: radius.pill,
     borderWidth: 1,
     borderColor: palette.line,
     backgroundColor: palette.card,
   },
-  outdated: { opacity: 0.3 },
-  tick: { left: space.xs, top: space.xs },
+  outdated: { opacity: OUTDATED_OPACITY },
+  tick: { position: 'absolute', left: space.xs, top: space.xs },
 });

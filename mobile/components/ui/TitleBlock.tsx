@@ -7,9 +7,10 @@ const LOOKS = {
     { variant: 'title', color: 'onBrand' },
     { variant: 'small', color: 'onBrand' },
   ],
+  // A sheet's head doesn't scroll, so a long name in it could push the main button off the screen.
   sheet: [
-    { variant: 'heading', color: 'onBrand' },
-    { variant: 'small', color: 'onBrand' },
+    { variant: 'heading', color: 'onBrand', numberOfLines: 2 },
+    { variant: 'small', color: 'onBrand', numberOfLines: 3 },
   ],
   centred: [
     { variant: 'heading', center: true },

@@ -1,58 +1,91 @@
 import { useEffect, useState, type ReactElement } from 'react';
-import { AccessibilityInfo, Animated, StyleSheet } from 'react-native';
+import { AccessibilityInfo, Animated, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { palette, radius, shadow, space, tones } from '@/constants';
+import { palette, radius, shadow, space, TOUCH_TARGET } from '@/constants';
 import type { ToastNote } from './feedbackContext';
+import { Icon } from './Icon';
 import { IconBadge } from './IconBadge';
 import { NATIVE_DRIVER, useStillness } from './motion';
 import { Tap } from './Tap';
+import { Pinned } from './textScale';
 import { Txt } from './Txt';
 
-const LOOKS = {
-  success: { icon: 'check', tint: tones.brand },
-  error: { icon: 'alert-circle-outline', tint: tones.error },
-  info: { icon: 'information-outline', tint: tones.info },
-} as const;
-
 export function ToastCard({
-  kind,
+  icon,
+  tint,
   message,
+  detail,
+  onOpen,
   onDismiss,
 }: ToastNote & { onDismiss: () => void }): ReactElement {
   const { top } = useSafeAreaInsets();
   const still = useStillness();
-  const [translateY] = useState(() => new Animated.Value(still ? 0 : -120));
+  const [translateY] = useState(() => new Animated.Value(still ? 0 : -160));
+  const speech = detail ? `${message}: ${detail}` : message;
 
   useEffect(() => {
     Animated.spring(translateY, { toValue: 0, useNativeDriver: NATIVE_DRIVER }).start();
-    AccessibilityInfo.announceForAccessibility(message);
-  }, [message, translateY]);
+    AccessibilityInfo.announceForAccessibility(speech);
+  }, [speech, translateY]);
+
+  const press = (): void => {
+    onDismiss();
+    onOpen?.();
+  };
 
   return (
     <Animated.View
       role="alert"
-      style={[styles.place, { top: top + space.sm, transform: [{ translateY }] }]}
+      style={[styles.card, { top: top + space.xs, transform: [{ translateY }] }]}
     >
-      <Tap label={message} hint="Dismisses this message" onPress={onDismiss} style={styles.card}>
-        <IconBadge {...LOOKS[kind]} size={36} round />
-        <Txt bold style={styles.message}>
-          {message}
-        </Txt>
+      <Tap
+        label={speech}
+        hint={onOpen ? 'Opens it' : 'Dismisses this message'}
+        onPress={press}
+        style={[styles.main, onOpen && styles.beforeClose]}
+      >
+        <IconBadge icon={icon} tint={tint} size={36} round />
+        <Pinned>
+          <View style={styles.words}>
+            <Txt bold variant={detail ? 'small' : 'body'}>
+              {message}
+            </Txt>
+            {detail ? (
+              <Txt variant="small" color="muted" numberOfLines={2}>
+                {detail}
+              </Txt>
+            ) : null}
+          </View>
+        </Pinned>
       </Tap>
+      {onOpen && (
+        <Tap label="Dismiss" onPress={onDismiss} style={styles.close}>
+          <Icon name="close" size={18} color={palette.muted} />
+        </Tap>
+      )}
     </Animated.View>
   );
 }
 
 const styles = StyleSheet.create({
-  place: { position: 'absolute', left: space.md, right: space.md },
   card: {
+    position: 'absolute',
+    // Leaves the header's Back button free.
+    left: space.md + TOUCH_TARGET + space.sm,
+    right: space.sm,
     flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.sm + space.xs,
-    padding: space.sm + space.xs,
     borderRadius: radius.lg,
     backgroundColor: palette.card,
     ...shadow.raised,
   },
-  message: { flex: 1 },
+  main: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    padding: space.sm + space.xs,
+  },
+  beforeClose: { paddingRight: 0 },
+  words: { flex: 1 },
+  close: { alignItems: 'center', justifyContent: 'center' },
 });

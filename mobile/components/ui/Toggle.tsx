@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { palette, radius, space, type IconName, type Tint } from '@/constants';
+import { useOnline } from '@/hooks/useOnline';
 import { IconBadge } from './IconBadge';
 import { Tap } from './Tap';
 import { Txt } from './Txt';
@@ -13,6 +14,8 @@ interface Props {
   icon?: IconName;
   tint?: Tint;
   disabled?: boolean;
+  /** For a control that writes: it is disabled while the app is offline. */
+  needsConnection?: boolean;
 }
 
 /** A switch whose whole row is the target. */
@@ -24,14 +27,16 @@ export function Toggle({
   icon,
   tint,
   disabled,
+  needsConnection,
 }: Props): ReactElement {
+  const online = useOnline();
   return (
     <Tap
       role="switch"
       label={label}
       hint={hint}
       selected={value}
-      disabled={disabled}
+      disabled={disabled || (needsConnection && !online)}
       onPress={() => onChange(!value)}
       style={styles.row}
     >

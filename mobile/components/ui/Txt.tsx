@@ -1,6 +1,8 @@
-import type { ReactElement } from 'react';
-import { Text, type TextProps } from 'react-native';
-import { MAX_TEXT_SCALE, palette, typeScale, type ColorName } from '@/constants';
+import { use, type ReactElement } from 'react';
+import { StyleSheet, type TextProps, type TextStyle } from 'react-native';
+import { palette, typeScale, type ColorName } from '@/constants';
+import { LeanText } from './lean';
+import { TextScaleLimit } from './textScale';
 
 interface Props extends TextProps {
   variant?: keyof typeof typeScale;
@@ -18,16 +20,20 @@ export function Txt({
   ...text
 }: Props): ReactElement {
   return (
-    <Text
-      maxFontSizeMultiplier={MAX_TEXT_SCALE}
+    <LeanText
+      maxFontSizeMultiplier={use(TextScaleLimit)}
       {...text}
-      style={[
-        typeScale[variant],
-        { color: palette[color] },
-        bold && { fontWeight: '700' },
-        center && { textAlign: 'center' },
-        style,
-      ]}
+      style={[styles[variant], inks[color], bold && styles.bold, center && styles.center, style]}
     />
   );
 }
+
+// In a browser these become classes once, where a plain object is converted at every render.
+const styles = StyleSheet.create({
+  ...typeScale,
+  bold: { fontWeight: '700' },
+  center: { textAlign: 'center' },
+});
+const inks = StyleSheet.create<Record<string, TextStyle>>(
+  Object.fromEntries(Object.entries(palette).map(([name, color]) => [name, { color }])),
+);

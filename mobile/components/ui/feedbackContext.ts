@@ -1,9 +1,15 @@
 import { createContext, use, type ReactNode } from 'react';
-import type { IconName } from '@/constants';
+import type { IconName, Tint } from '@/constants';
+
+export type ToastKind = 'success' | 'error' | 'info';
 
 export interface ToastNote {
-  kind: 'success' | 'error' | 'info';
+  icon: IconName;
+  tint: Tint;
   message: string;
+  detail?: string;
+  /** What a tap does, besides closing it. */
+  onOpen?: () => void;
 }
 
 export interface Question {
@@ -16,7 +22,10 @@ export interface Question {
 }
 
 export interface Feedback {
-  toasts: Record<ToastNote['kind'], (message: string) => void>;
+  toasts: Record<ToastKind, (message: string) => void> & {
+    /** Something that the user did not ask for. It waits while a toast, dialog or sheet is open. */
+    news: (note: ToastNote) => void;
+  };
   confirm: (question: Question) => Promise<boolean>;
   /** Moves toasts and dialogs into an open sheet until the returned function is called. */
   claim: (id: string) => () => void;

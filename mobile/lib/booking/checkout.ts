@@ -11,7 +11,7 @@ export interface BookingWish {
   note: string;
 }
 
-export type Draft = Quote & { id: string };
+export type Draft = Quote & { id: string; alreadyAsked?: boolean };
 
 /** A draft with all that is needed to show it, pay for it, or make it again once it has lapsed. */
 export interface Checkout {
@@ -28,6 +28,6 @@ export const canBook = ({ id, bookable }: PublicCaregiver, accountId?: string): 
 /** The cancellation rule as it applies to a stay that starts then. */
 export function cancellationTerms(startAt: Date, now: Date): string {
   return startAt.getTime() - now.getTime() > LATE_CANCELLATION_MS
-    ? 'Full refund if you cancel over 48 hours before the start; after that, half of the price, without the fee.'
-    : 'This starts within 48 hours: cancel once it’s accepted, and you get half of the price back, without the fee.';
+    ? 'Full refund if you cancel over 48 hours before the start. After that you get half of the price back, and the fee is kept.'
+    : 'This starts within 48 hours: if you cancel once it’s accepted, you get half of the price back, and the fee is kept.';
 }

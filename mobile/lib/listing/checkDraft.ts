@@ -18,9 +18,6 @@ export const DRAFT_FIELDS = [
 export type DraftField = (typeof DRAFT_FIELDS)[number];
 export type DraftErrors = Partial<Record<DraftField, string>>;
 
-/** What a save takes from elsewhere than the form. */
-export type BeyondDraft = Pick<ListingInput, 'published' | 'photoUrls'>;
-
 function fieldAt([name, index, part]: PropertyKey[], kinds: ServiceKind[]): DraftField {
   const field = name === 'offers' ? `${kinds[Number(index)]}.${String(part)}` : name;
   return DRAFT_FIELDS.find((known) => known === field) ?? (name === 'offers' ? 'offers' : 'area');
@@ -29,13 +26,13 @@ function fieldAt([name, index, part]: PropertyKey[], kinds: ServiceKind[]): Draf
 /** Reads the typed prices, then checks everything with the server's own schema. */
 export function checkDraft(
   draft: ListingDraft,
-  beyond: BeyondDraft,
+  published: boolean,
 ): { input?: ListingInput; errors: DraftErrors } {
   const { area, currency } = draft;
   const kinds = SERVICE_KINDS.filter((kind) => draft.offers[kind].offered);
   const errors: DraftErrors = {};
   if (!area) errors.area = 'Type a town and choose it from the list, or use your location.';
-  if (beyond.published && kinds.length === 0) {
+  if (published && kinds.length === 0) {
     errors.offers = 'A published listing needs at least one service.';
   }
   if (!currency && kinds.length > 0) errors.currency = 'Choose the currency of your prices.';
@@ -56,7 +53,7 @@ export function checkDraft(
 
   const { data, error } = listingInput.safeParse({
     ...draft,
-    ...beyond,
+    published,
     // The exact position never leaves the phone.
     ...(area && publicPoint(area.point)),
     areaLabel: area?.name,

@@ -30,6 +30,8 @@ export interface ListingDraft {
   /** Missing while it still follows the area's country. */
   currency?: string;
   offers: Record<ServiceKind, OfferDraft>;
+  /** The first is the cover. */
+  photoUrls: string[];
   bio: string;
   experienceYears: string;
 }
@@ -57,6 +59,7 @@ export function draftOf(listing: Listing | null): ListingDraft {
     maxWeightKg: String(listing?.maxWeightKg ?? ''),
     currency: listing?.offers[0]?.currency,
     offers: eachOffer((kind) => offerDraft(listing?.offers.find((offer) => offer.kind === kind))),
+    photoUrls: listing?.photoUrls ?? [],
     bio: listing?.bio ?? '',
     experienceYears: String(listing?.experienceYears ?? ''),
   };

@@ -1,11 +1,15 @@
-import { searchQueryText, type SearchFix } from '@nearpaw/domain';
+import { searchQueryText, type SavedPet, type SearchFix } from '@nearpaw/domain';
 import { chosenVisits, withoutDates, type SearchFilters } from './filters';
-import { editAnimalGroup, togglePet, type HouseholdMember } from './household';
+import { editAnimalGroup, householdOf, togglePet, type HouseholdMember } from './household';
 
-/** The server's query string; undefined while there is no place to search. */
-export function queryOf(filters: SearchFilters, household: HouseholdMember[]): string | undefined {
+/** Searching without the chosen pets would list caregivers who can't take them. */
+export const awaitsPets = ({ petIds }: SearchFilters, pets: SavedPet[] | undefined): boolean =>
+  petIds.length > 0 && !pets;
+
+/** The server's query string; undefined until there is a place, and the chosen pets have loaded. */
+export function queryOf(filters: SearchFilters, pets: SavedPet[] | undefined): string | undefined {
   const { place, radiusKm, service, dates, sort } = filters;
-  if (!place) return undefined;
+  if (!place || awaitsPets(filters, pets)) return undefined;
   return searchQueryText({
     lat: place.lat,
     lng: place.lng,
@@ -15,7 +19,7 @@ export function queryOf(filters: SearchFilters, household: HouseholdMember[]): s
     ...(dates && { ...dates, timeZone: place.timeZone }),
     visits: chosenVisits(filters),
     sort,
-    pet: household,
+    pet: householdOf(filters, pets ?? []),
   });
 }
 

@@ -62,18 +62,27 @@ export function distanceText(km: number): string {
   return km < 0.5 ? '< 0.5 km' : `${km < 9.95 ? km.toFixed(1) : Math.round(km)} km`;
 }
 
-/** A whole result as one sentence, for a screen reader. */
+/** What follows a result's rate. That is for one pet, which a whole price beside it makes plain. */
+export function rateDetail({ priceFrom, quote }: SearchHit, serviceChosen: boolean): string {
+  const perPet = quote ? '' : ' per pet';
+  const detail = serviceChosen ? perPet : ` · ${SERVICES[priceFrom.kind].label}`;
+  return ` / ${UNIT_NOUN[priceFrom.unit]}${detail}`;
+}
+
+/** A result's name: first its card's words in their order, for voice control, then the rest. */
 export function hitSpeech(hit: SearchHit, serviceChosen: boolean): string {
   const { priceFrom, quote, ratingCount } = hit;
-  const price = `${moneyText(priceFrom.priceCents, priceFrom.currency)} per ${UNIT_NOUN[priceFrom.unit]}`;
+  const rate = moneyText(priceFrom.priceCents, priceFrom.currency) + rateDetail(hit, serviceChosen);
   return [
     hit.displayName,
-    ratingCount ? `rated ${hit.ratingAvg.toFixed(1)} in ${countOf(ratingCount, 'review')}` : 'new',
-    `${hit.areaLabel}, ${distanceText(hit.distanceKm).replace('<', 'under')} away`,
-    `takes ${listText(hit.petTypes.map((type) => `${animalNoun(type)}s`))}`,
-    serviceChosen ? price : `from ${price} for ${SERVICES[priceFrom.kind].label.toLowerCase()}`,
-    quote && `${moneyText(quote.totalCents, quote.currency)} in total with the fee`,
+    ratingCount ? `${hit.ratingAvg.toFixed(1)} ⭐` : 'new',
+    distanceText(hit.distanceKm),
+    hit.areaLabel,
+    serviceChosen ? rate : `from ${rate}`,
+    quote && `${moneyText(quote.totalCents, quote.currency)} total, with fee`,
     hit.sample && 'sample caregiver',
+    ratingCount && countOf(ratingCount, 'review'),
+    `takes ${listText(hit.petTypes.map((type) => `${animalNoun(type)}s`))}`,
   ]
     .filter(Boolean)
     .join(', ');

@@ -1,28 +1,27 @@
 import { createContext, use, useRef, useState } from 'react';
 import type { ReactElement, ReactNode, RefObject } from 'react';
 import { View, type ScrollView } from 'react-native';
-import { useStillness } from '@/components/ui';
 import { space } from '@/constants';
-import type { DraftField } from '@/lib/listing';
+import { useStillness } from './motion';
 
-type AnchorName = DraftField | 'status';
+type Views = Map<string, View | null>;
 
-interface Anchors {
-  views: Map<AnchorName, View | null>;
+interface Anchors<Name> {
+  views: Views;
   scrollRef: RefObject<ScrollView | null>;
   /** For the view that holds all of the anchors. */
   pageRef: RefObject<View | null>;
-  scrollTo: (name: AnchorName) => void;
+  scrollTo: (name: Name) => void;
 }
 
-export const AnchorViews = createContext<Anchors['views'] | null>(null);
+export const AnchorViews = createContext<Views | null>(null);
 
-export function useAnchors(): Anchors {
-  const [views] = useState<Anchors['views']>(() => new Map());
+export function useAnchors<Name extends string>(): Anchors<Name> {
+  const [views] = useState<Views>(() => new Map());
   const scrollRef = useRef<ScrollView>(null);
   const pageRef = useRef<View>(null);
   const animated = !useStillness();
-  const scrollTo = (name: AnchorName): void => {
+  const scrollTo = (name: Name): void => {
     if (!pageRef.current) return;
     views
       .get(name)
@@ -31,12 +30,12 @@ export function useAnchors(): Anchors {
   return { views, scrollRef, pageRef, scrollTo };
 }
 
-/** A place in the form that can be scrolled to. */
-export function Anchor({
+/** A place in a form that can be scrolled to. */
+export function FormAnchor<Name extends string>({
   name,
   children,
 }: {
-  name: AnchorName;
+  name: Name;
   children: ReactNode;
 }): ReactElement {
   const views = use(AnchorViews);

@@ -1,0 +1,6 @@
+import type { ReactElement } from 'react';
+import { DeletionView } from '@/components/profile';
+
+export function DeleteAccountScreen(): ReactElement {
+  return <DeletionView />;
+}

@@ -1,0 +1,6 @@
+import type { ReactElement } from 'react';
+import { InboxView } from '@/components/notifications';
+
+export function InboxScreen(): ReactElement {
+  return <InboxView />;
+}

@@ -1,0 +1,3 @@
+export { MessageButton } from './MessageButton';
+export { ThreadList } from './ThreadList';
+export { ThreadView } from './ThreadView';

@@ -1,0 +1,1 @@
+export const OFFLINE_NOTE = 'Messages will wait, and be sent later.';

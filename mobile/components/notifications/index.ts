@@ -1,0 +1,2 @@
+export { InboxView } from './InboxView';
+export { NotificationToggles } from './NotificationToggles';

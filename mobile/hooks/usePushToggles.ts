@@ -1,0 +1,34 @@
+import {
+  useMutation,
+  useQuery,
+  useQueryClient,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import type { PushToggles } from '@nearpaw/domain';
+import { changePushToggles, readPushToggles } from '@/services/notifications';
+
+const TOGGLES_KEY = ['pushToggles'];
+
+export function usePushToggles(): UseQueryResult<PushToggles> {
+  return useQuery({
+    queryKey: TOGGLES_KEY,
+    queryFn: ({ signal }) => readPushToggles(signal),
+    meta: { keep: true },
+  });
+}
+
+/** Saves one toggle. Saves run one after another, so quick taps end on the last one's value. */
+export function useSetPushToggle(
+  name: keyof PushToggles,
+): UseMutationResult<PushToggles, Error, boolean> {
+  const cache = useQueryClient();
+  return useMutation({
+    scope: { id: 'pushToggles' },
+    mutationFn: (on: boolean) => changePushToggles({ [name]: on }),
+    onSuccess: async (toggles) => {
+      await cache.cancelQueries({ queryKey: TOGGLES_KEY });
+      cache.setQueryData(TOGGLES_KEY, toggles);
+    },
+  });
+}

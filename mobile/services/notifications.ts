@@ -1,0 +1,24 @@
+import type { InboxItem, MarkReadInput, Page, PushToggles, UnreadCounts } from '@nearpaw/domain';
+import { api } from '@/lib/api';
+
+const TOGGLES_PATH = '/me/notification-toggles';
+
+export function readInbox(cursor: string | null, signal?: AbortSignal): Promise<Page<InboxItem>> {
+  const after = cursor ? `?cursor=${encodeURIComponent(cursor)}` : '';
+  return api.get(`/notifications${after}`, { signal });
+}
+
+export const markInboxRead = (which: MarkReadInput): Promise<UnreadCounts> =>
+  api.post('/notifications/read', which);
+
+export const readUnread = (signal: AbortSignal): Promise<UnreadCounts> =>
+  api.get('/me/unread', { signal });
+
+export const sendPushToken = (token: string): Promise<void> =>
+  api.post('/me/push-tokens', { token });
+
+export const readPushToggles = (signal: AbortSignal): Promise<PushToggles> =>
+  api.get(TOGGLES_PATH, { signal });
+
+export const changePushToggles = (change: Partial<PushToggles>): Promise<PushToggles> =>
+  api.patch(TOGGLES_PATH, change);
