@@ -27,7 +27,7 @@ const oneLine = (start: string) => ({
 
 describe('nearpaw demo', () => {
   let demo: ServerProcess;
-  beforeAll(async () => void (demo = await startNearpaw('demo')));
+  beforeAll(async () => void (demo = await startNearpaw('demo', { LOG_LEVEL: '' })));
   afterAll(async () => expect(await demo.stop('SIGINT')).toBe(0));
 
   const get = (path: string, encoding = 'identity') =>
@@ -86,6 +86,24 @@ describe('nearpaw demo', () => {
     expect(Object.keys(paths).filter((path) => /^\/(app|$)/.test(path))).toEqual([]);
   });
 
+  test('sends security headers that leave plain http working', async () => {
+    for (const path of ['/app/', '/me', '/nowhere']) {
+      const headers = Object.fromEntries((await get(path)).headers);
+      expect(headers).toMatchObject({
+        'x-content-type-options': 'nosniff',
+        'x-frame-options': 'DENY',
+      });
+      const policy = headers['content-security-policy'];
+      expect(policy).toContain("default-src 'self';");
+      expect(policy).not.toMatch(/upgrade-insecure|unsafe-eval|\*/);
+      expect(policy.match(/https?:[^ ;]*/g)).toEqual(['https://api.mapbox.com']);
+    }
+  });
+
+  test('prints only what a person needs', () => {
+    expect(demo.output()).toMatch(/^This is the demo.*\nNearpaw is ready at \S+\n$/);
+  });
+
   test('says so when its port is taken', async () => {
     const settings = { PORT: new URL(demo.url).port, DEMO_DATA: 'none' };
     expect(await nearpaw(['demo'], settings)).toEqual(oneLine('Cannot listen .* already in use'));
@@ -119,8 +137,20 @@ describe('nearpaw start', () => {
   });
 });
 
+test('production refuses the demo, a trial and a processor that is not named', async () => {
+  const DATABASE_URL = `postgres://127.0.0.1:${await freePort()}/nearpaw`;
+  const ready = { NODE_ENV: 'production', CARD_PROCESSOR: 'stand-in', DATABASE_URL };
+  const start = (changes = {}) => nearpaw(['start'], { ...ready, ...changes });
+  expect(await nearpaw(['demo'], ready)).toEqual(oneLine('The demo .* NODE_ENV=production'));
+  expect(await start({ DATABASE_URL: '' })).toEqual(oneLine('DATABASE_URL: production needs'));
+  expect(await start({ CARD_PROCESSOR: '' })).toEqual(oneLine('CARD_PROCESSOR: production needs'));
+  expect(await start({ CARD_PROCESSOR: 'other' })).toEqual(oneLine('CARD_PROCESSOR: the only'));
+  expect(await start()).toEqual(oneLine('Cannot open the database'));
+});
+
 test('a bad setting or command is one line', async () => {
   expect(await nearpaw(['demo'], { PORT: 'eighty' })).toEqual(oneLine('PORT: '));
+  expect(await nearpaw(['demo'], { TRUST_PROXY: 'true' })).toEqual(oneLine('TRUST_PROXY: '));
   expect(await nearpaw(['dance'])).toEqual(oneLine('There is no command "dance"'));
   expect(await nearpaw(['--help'])).toEqual({ status: 0, output: expect.stringMatching(/^Usage/) });
 });

@@ -1,6 +1,6 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { join } from 'node:path';
+import { resolve } from 'node:path';
 import { ROOT } from './processes';
 
 export interface ServerProcess {
@@ -16,11 +16,11 @@ export interface ServerProcess {
 /** The built `nearpaw` command on a free port. Rejects with its output if it ends at boot. */
 export async function startNearpaw(
   command: 'demo' | 'start',
-  settings: Record<string, string> = {},
+  settings: Record<string, string | undefined> = {},
   program = 'dist/server/cli.js',
 ): Promise<ServerProcess> {
   // Nothing is inherited, so that a developer's own DATABASE_URL can't reach a test.
-  const child = spawn(process.execPath, [join(ROOT, program), command], {
+  const child = spawn(process.execPath, [resolve(ROOT, program), command], {
     env: { PORT: '0', LOG_LEVEL: 'warn', ...settings },
     stdio: ['ignore', 'pipe', 'pipe'],
   });

@@ -24,7 +24,15 @@ export const STEPS = {
   },
   web: {
     script: 'scripts/build/web.ts',
-    inputs: ['mobile', 'domain/src', 'scripts/expoExport.ts'],
+    inputs: [
+      'mobile',
+      'domain/src',
+      'scripts/expoExport.ts',
+      'scripts/runExpo.ts',
+      'scripts/build/serviceWorker.ts',
+      'scripts/serviceWorker',
+      'server/src/web/hashedName.ts',
+    ],
     output: 'dist/web/index.html',
   },
 } satisfies Record<string, Step>;

@@ -4,6 +4,7 @@ import { promisify } from 'node:util';
 import { brotliCompress, constants, gzip } from 'node:zlib';
 import { WEB_DIR } from '../../server/src/paths';
 import { expoExport } from '../expoExport';
+import { addServiceWorker } from './serviceWorker';
 
 const COMPRESSIBLE = /\.(html|js|css|json|svg|ttf|ico)$/;
 
@@ -19,6 +20,7 @@ async function compress(file: string): Promise<void> {
 const draft = `${WEB_DIR}.draft`;
 await rm(draft, { recursive: true, force: true });
 await expoExport(['web'], draft);
+await addServiceWorker(draft);
 
 const files = (await readdir(draft, { recursive: true })).filter((name) => COMPRESSIBLE.test(name));
 await Promise.all(files.map((name) => compress(join(draft, name))));

@@ -39,5 +39,6 @@ export const SUITES = {
     obstacle: findChromium() ? undefined : NO_CHROMIUM,
   },
   bench: { folder: 'bench', args: VITEST, needs: [] },
+  soak: { folder: 'soak', args: VITEST, needs: [] },
   bundles: { folder: '.', args: [...WITH_TSX, 'scripts/test/phoneBundles.ts'], needs: [] },
 } satisfies Record<string, Suite>;
