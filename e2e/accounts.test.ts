@@ -17,7 +17,7 @@ test('check 1: a new owner enters a name and lands on the empty search', async (
   const page = await demo.open({ as: null });
   await signUp(page, 'Owner');
   await expect(tab(page, 'Search')).toHaveAttribute('aria-selected', 'true');
-  await expect(page.getByText(/Type a town, postcode or address/)).toBeVisible();
+  await expect(page.getByText(/Type a town, address or US ZIP code/)).toBeVisible();
 
   await page.getByLabel('Location', { exact: true }).fill('Berlin');
   await page

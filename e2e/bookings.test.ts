@@ -32,8 +32,8 @@ async function requested({ paymentMethod = 'test_ok', count = 1 } = {}) {
   return { caregiver, owner, id, books: () => owner.get(`/stand-in/payments?bookingId=${id}`) };
 }
 
-test('check 5: accepting a request makes it accepted and captures the payment', async () => {
-  const { caregiver, owner, books } = await requested();
+test('check 5: accepting a request captures the payment and notifies the owner', async () => {
+  const { caregiver, owner, id, books } = await requested();
   const theirs = await demo.open({ as: owner, path: 'bookings' });
   await expect(theirs.getByTestId('booking')).toContainText(/Sample caregiver.*Requested.*€99/);
   await expect(theirs.getByRole('button', { name: 'Accept' })).toHaveCount(0);
@@ -43,13 +43,31 @@ test('check 5: accepting a request makes it accepted and captures the payment', 
   const page = await demo.open({ as: caregiver });
   await expect(page.getByRole('tab', { name: 'Requests (1)', selected: true })).toBeVisible();
   await expect(page.getByTestId('booking')).toContainText(/Sample owner.*€90you earn.*Biscuit/);
+  await expect(page.getByRole('button', { name: 'Notifications, 1 new' })).toBeVisible();
   await page.getByRole('button', { name: 'Accept' }).click();
+  await expect(theirs.getByRole('alert')).toContainText('Sample caregiver accepted your request');
+  await expect(page.getByRole('button', { name: 'Notifications', exact: true })).toBeVisible();
   await expect(page.getByText('No requests waiting')).toBeVisible();
   await page.getByRole('tab', { name: 'Upcoming' }).click();
   await expect(page.getByTestId('booking')).toContainText('Accepted');
 
   await expect(theirs.getByTestId('booking')).toContainText('Accepted');
   expect(await books()).toEqual({ heldCents: 0, capturedCents: 9900, refundedCents: 0 });
+
+  await theirs.getByRole('button', { name: 'Notifications, 1 new' }).click();
+  const seen = theirs.waitForResponse((reply) => !!reply.request().postData()?.includes('refId'));
+  await theirs
+    .getByRole('button', { name: /^Unread.*accepted your request.*Walks for Biscuit/ })
+    .click();
+  await expect(theirs.getByTestId('summary')).toContainText('Accepted');
+
+  // A banner leaves Back free.
+  await seen;
+  await caregiver.post(`/bookings/${id}/cancel`, {});
+  await expect(theirs.getByRole('alert')).toContainText('cancelled the booking');
+  await theirs.getByRole('button', { name: 'Back' }).click({ force: true });
+  await expect(theirs.getByTestId('notification')).toHaveCount(2);
+  await expect(theirs.getByText('1 unread')).toBeVisible();
 });
 
 test('declining asks first, then releases the hold', async () => {
@@ -76,10 +94,11 @@ test('a failed capture is shown as the server words it, and the request stays', 
   const reply = page.waitForResponse('**/accept');
   await page.getByRole('button', { name: 'Accept' }).click();
   await expect(page.getByText((await (await reply).json()).message)).toBeVisible();
-  await expect(page.getByTestId('booking')).toContainText('Requested');
+  await expect(page.getByTestId('booking')).toContainText(/Requested.*Payment failed/);
 
   const theirs = await demo.open({ as: owner, path: `bookings/${id}` });
   await expect(theirs.getByText('The payment failed')).toBeVisible();
+  await expect(theirs.getByText(/To use another card, cancel this request/)).toBeVisible();
 });
 
 test('scrolling brings in the next page', async () => {
@@ -99,7 +118,7 @@ test('a sample caregiver accepts by itself, and the open booking shows it', asyn
   const place = `lat=${BERLIN.lat}&lng=${BERLIN.lng}&zone=Europe/Berlin`;
   const path = `search?${place}&pets=${cat.id}&service=boarding&${dates}`;
   const page = await demo.open({ as: owner, path });
-  for (const name of [/in total with the fee, sample/, /^Book$/, /^Continue/, /^Pay /]) {
+  for (const name of [/total, with fee, sample/, /^Book$/, /^Continue/, /^Pay /]) {
     await page.getByRole('button', { name }).first().click();
   }
   await expect(page.getByTestId('summary')).toContainText('Accepted');

@@ -51,7 +51,7 @@ test('a broken link says so and leads back to the tabs', async () => {
   await expect(page.getByRole('tab', { name: 'Search' })).toBeVisible();
 });
 
-test('an unreachable server shows as offline, and another try recovers', async () => {
+test('a profile that gets no answer says so, and another try recovers', async () => {
   const { id } = await demo.caregiver();
   const page = await demo.open({ path: `caregivers/${id}` });
   await expect(page.getByTestId('offer-boarding')).toBeVisible();
@@ -60,7 +60,7 @@ test('an unreachable server shows as offline, and another try recovers', async (
     (route) => route.abort(),
   );
   await page.reload();
-  await expect(page.getByText('Offline', { exact: true }).last()).toBeVisible();
+  await expect(page.getByText('No connection')).toBeVisible();
 
   await page.unrouteAll();
   await page.getByRole('button', { name: 'Try again' }).click();

@@ -87,13 +87,26 @@ test('checkout charges the total on the result card, also for a place in another
   const need = `pets=${dog.id}&service=walk&from=2030-03-10&to=2030-03-12&visits=5`;
   const page = await demo.open({ as: owner, path: `search?${place}&${need}` });
 
-  await button(page, /Sample walker.*€69\.03 in total/).click();
+  await button(page, /Sample walker.*€69\.03 total/).click();
   await button(page, /^Book$/).click();
   await pay(page);
   expect(await expectOneHold(page, owner, 6903)).toMatchObject({
     startAt: '2030-03-10T08:00:00.000Z',
     endAt: '2030-03-12T18:00:00.000Z',
   });
+});
+
+test('a second request for the same time is warned of before it is paid', async () => {
+  const { page, owner, caregiver } = await onForm();
+  const warning = page.getByText('You’ve already asked for this time');
+  await button(page, /^Continue/).click();
+  await expect(button(page, /^Pay /)).toBeVisible();
+  await expect(warning).toBeHidden();
+  await button(page, /^Pay /).click();
+  await expectOneHold(page, owner, 9900);
+  await page.goto(`caregivers/${caregiver.id}/book?${THREE_NIGHTS}`);
+  await button(page, /^Continue/).click();
+  await expect(warning).toBeVisible();
 });
 
 test('a decline shows in the sheet and books nothing, and another card then works', async () => {

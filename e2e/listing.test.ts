@@ -61,7 +61,7 @@ test('a new caregiver goes from nothing to being found, and back out of search',
 
   const search = 'search?lat=38.72&lng=-9.14';
   const owner = await demo.open({ path: search });
-  await expect(button(owner, /^Sample newcomer.*€12\.50 per visit/)).toBeVisible();
+  await expect(button(owner, /^Sample newcomer.*€12\.50 \/ visit/)).toBeVisible();
 
   await button(page, 'View as owners do').click();
   await expect(page.getByRole('heading', { name: 'Sample newcomer' })).toBeVisible();
@@ -202,6 +202,10 @@ test('blocked dates leave a dated search, and follow the caregiver’s clock', a
   await page.getByRole('tab', { name: 'Calendar' }).click();
   await expect(page.getByTestId('day-2031-03-01')).toBeEnabled();
 
+  // An American phone's week starts on Sunday, which 2 March is.
+  const leftOf = async (day: string) => (await page.getByTestId(`day-${day}`).boundingBox())!.x;
+  expect(await leftOf('2031-03-02')).toBeLessThan(await leftOf('2031-03-03'));
+
   await page.getByTestId('day-2031-03-10').click();
   await page.getByTestId('day-2031-03-12').click();
   await button(page, 'Block 10–12 Mar').click();
@@ -230,4 +234,15 @@ test('dates under an accepted booking are refused in the server’s words', asyn
   await page.getByTestId('day-2031-03-21').click();
   await button(page, 'Block 21 Mar').click();
   await expect(page.getByText('You have an accepted booking on those dates.')).toBeInViewport();
+});
+
+test('signing out asks before unsaved changes are lost', async () => {
+  const { page } = await openEditor();
+  await field(page, 'Bio (optional)').fill('Half a thought');
+  await page.getByRole('tab', { name: 'Profile' }).click();
+  await button(page, 'Sign out').click();
+  await expect(page.getByText('Lose your listing’s unsaved changes?')).toBeVisible();
+  await button(page, 'Stay').click();
+  await page.getByRole('tab', { name: 'Listing' }).click();
+  await expect(field(page, 'Bio (optional)')).toHaveValue('Half a thought');
 });

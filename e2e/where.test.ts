@@ -3,7 +3,7 @@ import { demoForSuite, expect, test } from './harness';
 
 const demo = demoForSuite({ settings: { MAPBOX_TOKEN: 'pk.sample' } });
 
-const placeField = (page: Page) => page.getByPlaceholder('Town, postcode or address');
+const placeField = (page: Page) => page.getByPlaceholder('Town, address or US ZIP');
 const choices = (page: Page) =>
   page.getByRole('group', { name: 'Matching places' }).getByRole('button');
 

@@ -1,12 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import type { Listing, Role } from '@nearpaw/domain';
 import { listingBody } from '../../server/src/testing/listingBody';
+import { methodTable, type MethodTable } from '../../server/src/testing/methodTable';
 
 type Json = ReturnType<typeof JSON.parse>;
-type Method = 'get' | 'post' | 'put' | 'patch' | 'delete';
 
 /** Each call gives the reply's body, and throws unless it succeeded. */
-export type Client = Record<Method, (path: string, body?: object) => Promise<Json>>;
+export type Client = MethodTable<(path: string, body?: object) => Promise<Json>>;
 
 export interface Person extends Client {
   id: string;
@@ -20,7 +20,7 @@ export interface PersonOptions {
   roles?: Role[];
 }
 
-function clientOf(origin: string, token?: string): Client {
+export function clientOf(origin: string, token?: string): Client {
   const call = (method: string) => async (path: string, body?: object) => {
     const reply = await fetch(origin + path, {
       method,
@@ -34,13 +34,7 @@ function clientOf(origin: string, token?: string): Client {
     if (!reply.ok) throw new Error(`${method} ${path} gave ${reply.status}: ${text}`);
     return text ? JSON.parse(text) : undefined;
   };
-  return {
-    get: call('GET'),
-    post: call('POST'),
-    put: call('PUT'),
-    patch: call('PATCH'),
-    delete: call('DELETE'),
-  };
+  return methodTable(call);
 }
 
 /** Sets the scene through the demo's API, which is quicker than through its screens. */

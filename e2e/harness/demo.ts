@@ -69,6 +69,9 @@ export async function startDemo({ samples = false, settings }: DemoOptions = {})
       await Promise.all(browser.contexts().map(matchClock));
     },
 
+    /** Ends the server for good, and leaves the phones open. */
+    stopServer: server.stop,
+
     pages: (): Page[] => browser.contexts().flatMap((phone) => phone.pages()),
 
     /** Throws if any phone had a page error or reached outside our server. */

@@ -21,7 +21,9 @@ import { afterAll, afterEach, beforeAll } from 'vitest';
 import { screenshot, startDemo, type Demo, type DemoOptions } from './demo';
 
 export { test } from 'vitest';
-export { BERLIN, expect, screenshot, type Demo } from './demo';
+export { BERLIN, expect, type Demo } from './demo';
+/** @public For looking at a screen while working on it. */
+export { screenshot };
 export type { Person } from './api';
 
 /** One demo for the tests of a file or `describe` block. Phones are closed after each test. */

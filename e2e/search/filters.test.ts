@@ -95,6 +95,21 @@ test('three taps show who takes the whole household; dates add the whole price',
   await expect(screen.button('Dates, 10–13 Mar')).toBeVisible();
 });
 
+test('a row of tiles shows that it goes on, until its end is in view', async () => {
+  const { owner } = await ownerOfThree();
+  const page = await demo.open({ as: owner, path });
+  const screen = searchScreen(page);
+  const hint = page.getByRole('group', { name: 'Who needs care' }).getByTestId('more-hint');
+  await expect(screen.tile('Thumper')).toBeVisible();
+  await expect(hint).toBeVisible();
+  await screen.tile('Other').focus();
+  await expect(hint).toBeHidden();
+  await page.keyboard.press('Space');
+  await expect(screen.tile('Other')).toBeChecked();
+  await page.keyboard.press('Enter');
+  await expect(screen.tile('Other')).not.toBeChecked();
+});
+
 test('a typed weight filters, and one that can’t be read says why', async () => {
   const page = await demo.open({ path: `${path}&animals=dog` });
   const screen = searchScreen(page);
@@ -147,14 +162,37 @@ test('the old list stays while loading, and a slow old reply never replaces a ne
   await Promise.all([page.waitForRequest(/service=boarding/), screen.tile('Boarding').click()]);
   await expect(page.getByLabel('Searching')).toBeVisible();
   await expect(screen.cards).toHaveCount(3);
+  await expect(screen.cards.first()).toHaveCSS('opacity', '0.3');
   await expect(screen.tile('Walks')).toHaveAccessibleName('Walks');
   await screen.tile('Walks').click();
   await screen.expectTotal(1);
+  await expect(screen.cards.first()).toHaveCSS('opacity', '1');
   release();
   await delivered;
   await page.evaluate(() => fetch('/health').then(() => undefined));
   await screen.expectTotal(1);
   await expect(screen.cards).toHaveCount(1);
+});
+
+test('a tile’s search starts when it is pressed, and shows only once it is released there', async () => {
+  const page = await demo.open({ path });
+  const screen = searchScreen(page);
+  await screen.expectTotal(3);
+  const asked: string[] = [];
+  page.on('request', (request) => asked.push(...(request.url().match(/service=\w+/) ?? [])));
+
+  await screen.tile('Boarding').hover();
+  await Promise.all([page.waitForResponse(/service=boarding/), page.mouse.down()]);
+  await screen.count.hover();
+  await page.mouse.up();
+  await expect(screen.tile('Boarding')).not.toBeChecked();
+
+  await screen.tile('Walks').hover();
+  await Promise.all([page.waitForResponse(/service=walk/), page.mouse.down()]);
+  await screen.expectTotal(3);
+  await page.mouse.up();
+  await screen.expectTotal(1);
+  expect(asked).toEqual(['service=boarding', 'service=walk']);
 });
 
 test('filters survive a restart, with each pet as it is now and without past dates', async () => {

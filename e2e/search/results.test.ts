@@ -48,6 +48,13 @@ test.for(['distance', 'rating'])('scrolling by %s shows everyone once, in order'
   await screen.expectTotal(all.total);
   if (sort === 'rating') await screen.button('Sort: Nearest').click();
   await screen.expectTotal(all.total);
+  // The rows out of view follow a frame later.
+  await expect(async () => {
+    const drawn = await screen.cards.evaluateAll((cards) => cards.map((c) => c.dataset.testid));
+    const due = all.items.slice(0, drawn.length).map(({ id }: { id: string }) => `result-${id}`);
+    expect(drawn.length).toBeGreaterThan(4);
+    expect(drawn.sort()).toEqual(due.sort());
+  }).toPass();
 
   let above = -Infinity;
   for (const { id } of all.items) {
@@ -61,6 +68,21 @@ test.for(['distance', 'rating'])('scrolling by %s shows everyone once, in order'
   }
   expect(await screen.cards.count()).toBeLessThan(20);
   await expect(page.getByLabel('Loading caregivers')).toBeHidden();
+});
+
+test('under an opened profile, the list loads no more and keeps its place', async () => {
+  const page = await demo.open({ path: `${path}&km=50` });
+  const { cards, button } = searchScreen(page);
+  const pages: string[] = [];
+  page.on('request', (request) => request.url().includes('cursor=') && pages.push(request.url()));
+  await cards.nth(2).scrollIntoViewIfNeeded();
+  const opened = page.getByTestId((await cards.nth(2).getAttribute('data-testid'))!);
+  await opened.click();
+  await expect(button('Book')).toBeVisible();
+  await expect(opened).toBeHidden();
+  await button('Back').click();
+  await expect(opened).toBeInViewport();
+  expect(pages).toEqual([]);
 });
 
 test('refreshing shows a caregiver who has just joined', async () => {

@@ -16,7 +16,7 @@ export function searchScreen(page: Page) {
   const count = page.getByTestId('result-count');
   return {
     count,
-    cards: page.getByTestId('results').getByRole('button', { name: / away, takes / }),
+    cards: page.getByTestId('results').getByRole('button', { name: / km, .*, takes / }),
     card: (id: string) => page.getByTestId(`result-${id}`),
     tile: (label: string) => page.getByRole('checkbox', { name: new RegExp(`^${label}(,|$)`) }),
     button: (name: string | RegExp) => page.getByRole('button', { name, exact: true }),
