@@ -23,7 +23,7 @@ export function useListingGaps(listing: Listing | null): ListingGap[] {
 }
 
 export function useSaveListing(): UseMutationResult<Listing, Error, ListingInput> {
-  return useSaveMutation(LISTING_KEY, writeListing, ({ userId }, cache) =>
-    cache.removeQueries({ queryKey: ['caregiver', userId] }),
-  );
+  return useSaveMutation(LISTING_KEY, writeListing, {
+    after: ({ userId }, cache) => cache.removeQueries({ queryKey: ['caregiver', userId] }),
+  });
 }

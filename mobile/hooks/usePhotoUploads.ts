@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { RequestError } from '@/lib/api';
 import { choosePhotos, shrinkPhoto, type ChosenPhoto } from '@/services/photoLibrary';
 import { sendPhoto } from '@/services/photos';
@@ -35,10 +35,7 @@ export function usePhotoUploads(onArrived: (url: string) => void): PhotoUploads 
   const [pending, setPending] = useState<Upload[]>([]);
   const [problem, setProblem] = useState<PhotoUploads['problem']>();
   const lastId = useRef(0);
-  const arrived = useRef(onArrived);
-  useEffect(() => {
-    arrived.current = onArrived;
-  });
+  const arrived = useEffectEvent(onArrived);
 
   const next = pending.find(({ failure }) => !failure);
   useEffect(() => {
@@ -53,7 +50,7 @@ export function usePhotoUploads(onArrived: (url: string) => void): PhotoUploads 
       .then(
         (url) => {
           if (signal.aborted || !url) return;
-          arrived.current(url);
+          arrived(url);
           end();
         },
         (error: unknown) => {

@@ -1,12 +1,7 @@
-import {
-  useMutation,
-  useQuery,
-  useQueryClient,
-  type UseMutationResult,
-  type UseQueryResult,
-} from '@tanstack/react-query';
+import { useQuery, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
 import type { PushToggles } from '@nearpaw/domain';
 import { changePushToggles, readPushToggles } from '@/services/notifications';
+import { useSaveMutation } from './useSaveMutation';
 
 const TOGGLES_KEY = ['pushToggles'];
 
@@ -22,13 +17,7 @@ export function usePushToggles(): UseQueryResult<PushToggles> {
 export function useSetPushToggle(
   name: keyof PushToggles,
 ): UseMutationResult<PushToggles, Error, boolean> {
-  const cache = useQueryClient();
-  return useMutation({
+  return useSaveMutation(TOGGLES_KEY, (on: boolean) => changePushToggles({ [name]: on }), {
     scope: { id: 'pushToggles' },
-    mutationFn: (on: boolean) => changePushToggles({ [name]: on }),
-    onSuccess: async (toggles) => {
-      await cache.cancelQueries({ queryKey: TOGGLES_KEY });
-      cache.setQueryData(TOGGLES_KEY, toggles);
-    },
   });
 }
