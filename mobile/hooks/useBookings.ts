@@ -10,6 +10,7 @@ import {
 } from '@tanstack/react-query';
 import { useState } from 'react';
 import type { Booking, BookingSummary, BookingTab, Role } from '@nearpaw/domain';
+import { BY_CURSOR, itemsIn } from '@/lib/paging';
 import { refreshQueries } from '@/lib/refreshQueries';
 import { moveBooking, readBooking, readBookings, type BookingStep } from '@/services/bookings';
 import { useMarkInboxRead } from './useInbox';
@@ -26,9 +27,8 @@ function useBookingList(role: Role, tab: BookingTab, enabled = true): BookingLis
     queryKey: [...LISTS_KEY, role, tab],
     queryFn: ({ pageParam, signal }) => readBookings(role, tab, pageParam, signal),
     meta: { keep: true },
-    initialPageParam: null as string | null,
-    getNextPageParam: (page) => page.nextCursor,
-    select: ({ pages }) => pages.flatMap(({ items }) => items),
+    ...BY_CURSOR,
+    select: itemsIn,
     enabled,
     subscribed: useIsFocused(),
   });

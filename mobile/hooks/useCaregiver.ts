@@ -5,6 +5,7 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import type { PublicCaregiver, Review } from '@nearpaw/domain';
+import { BY_CURSOR, itemsIn } from '@/lib/paging';
 import { readCaregiver, readReviews } from '@/services/caregivers';
 
 /** Asked for again on each opening, so that its prices are never older than the search's. */
@@ -21,8 +22,7 @@ export function useCaregiverReviews(id: string): UseInfiniteQueryResult<Review[]
     queryKey: ['caregiver', id, 'reviews'],
     queryFn: ({ pageParam, signal }) => readReviews(id, pageParam, signal),
     meta: { keep: true },
-    initialPageParam: null as string | null,
-    getNextPageParam: (page) => page.nextCursor,
-    select: ({ pages }) => pages.flatMap(({ items }) => items),
+    ...BY_CURSOR,
+    select: itemsIn,
   });
 }

@@ -7,6 +7,7 @@ import {
 } from '@tanstack/react-query';
 import { useState } from 'react';
 import type { SearchHit, SearchResults, ServiceKind } from '@nearpaw/domain';
+import { BY_CURSOR } from '@/lib/paging';
 import { findCaregivers } from '@/services/search';
 
 const STALE_MS = 15_000;
@@ -48,8 +49,7 @@ const searchOptions = (query: string | undefined, service: ServiceKind | undefin
           service,
         })
       : skipToken,
-    initialPageParam: null as string | null,
-    getNextPageParam: (page) => page.nextCursor,
+    ...BY_CURSOR,
     staleTime: STALE_MS,
     meta: { keep: true },
     gcTime: KEEP_UNUSED_MS,

@@ -8,6 +8,7 @@ import {
 } from '@tanstack/react-query';
 import { use, useEffect } from 'react';
 import type { InboxItem, MarkReadInput } from '@nearpaw/domain';
+import { BY_CURSOR, itemsIn } from '@/lib/paging';
 import { refreshQueries } from '@/lib/refreshQueries';
 import { markInboxRead, readInbox } from '@/services/notifications';
 import { useLiveFrames } from './useLiveFrames';
@@ -19,9 +20,8 @@ export function useInbox(): UseInfiniteQueryResult<InboxItem[]> {
   return useInfiniteQuery({
     queryKey: INBOX_KEY,
     queryFn: ({ pageParam, signal }) => readInbox(pageParam, signal),
-    initialPageParam: null as string | null,
-    getNextPageParam: (page) => page.nextCursor,
-    select: ({ pages }) => pages.flatMap(({ items }) => items),
+    ...BY_CURSOR,
+    select: itemsIn,
     meta: { keep: true },
   });
 }

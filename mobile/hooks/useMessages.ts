@@ -10,6 +10,7 @@ import { useEffect } from 'react';
 import type { ChatMessage } from '@nearpaw/domain';
 import type { History } from '@/lib/chatHistory';
 import { live } from '@/lib/live';
+import { BY_CURSOR, itemsIn } from '@/lib/paging';
 import { readLatestMessages, readMessages } from '@/services/chat';
 import { chatKeys } from './useChatSync';
 
@@ -33,9 +34,9 @@ export function useMessages(threadId: string): Messages {
   const earlier = useInfiniteQuery({
     queryKey: [...chatKeys.earlier, threadId, start],
     queryFn: ({ pageParam, signal }) => readMessages(threadId, pageParam, signal),
+    ...BY_CURSOR,
     initialPageParam: start,
-    getNextPageParam: (page) => page.nextCursor,
-    select: ({ pages }) => pages.flatMap(({ items }) => items),
+    select: itemsIn,
     enabled: false,
     gcTime: 0,
   });

@@ -6,6 +6,7 @@ import {
   type UseMutationResult,
 } from '@tanstack/react-query';
 import type { Payouts } from '@nearpaw/domain';
+import { BY_CURSOR } from '@/lib/paging';
 import { openPayoutSetUp, readPayouts } from '@/services/payouts';
 
 const PAYOUTS_KEY = ['payouts'];
@@ -20,8 +21,7 @@ export function usePayouts(watching = false): UseInfiniteQueryResult<Payouts> {
     queryKey: PAYOUTS_KEY,
     queryFn: ({ pageParam, signal }) => readPayouts(pageParam, signal),
     meta: { keep: true },
-    initialPageParam: null as string | null,
-    getNextPageParam: (page) => page.nextCursor,
+    ...BY_CURSOR,
     select: ({ pages }) =>
       pages.reduce((before, page) => ({ ...page, items: [...before.items, ...page.items] })),
     refetchInterval: ({ state }) => watching && !state.data?.pages[0]?.payoutReady && WATCH_MS,

@@ -8,6 +8,7 @@ import {
   type UseMutationResult,
 } from '@tanstack/react-query';
 import type { Page, Thread } from '@nearpaw/domain';
+import { BY_CURSOR, itemsIn } from '@/lib/paging';
 import { readThread, readThreads, startThread } from '@/services/chat';
 import { chatKeys } from './useChatSync';
 
@@ -15,17 +16,16 @@ import { chatKeys } from './useChatSync';
 const LIST_STALE_MS = 60_000;
 
 /** A thread that moves while the list is paged can be on two pages. */
-const threadsIn = ({ pages }: InfiniteData<Page<Thread>>): Thread[] =>
-  pages
-    .flatMap(({ items }) => items)
-    .filter((thread, index, all) => all.findIndex(({ id }) => id === thread.id) === index);
+const threadsIn = (list: InfiniteData<Page<Thread>>): Thread[] =>
+  itemsIn(list).filter(
+    (thread, index, all) => all.findIndex(({ id }) => id === thread.id) === index,
+  );
 
 export function useThreads(): UseInfiniteQueryResult<Thread[]> {
   return useInfiniteQuery({
     queryKey: chatKeys.list,
     queryFn: ({ pageParam, signal }) => readThreads(pageParam, signal),
-    initialPageParam: null as string | null,
-    getNextPageParam: (page) => page.nextCursor,
+    ...BY_CURSOR,
     select: threadsIn,
     staleTime: LIST_STALE_MS,
     meta: { keep: true },

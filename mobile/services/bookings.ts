@@ -1,6 +1,7 @@
 import type { Booking, BookingSummary, BookingTab, Page, Role } from '@nearpaw/domain';
 import { api } from '@/lib/api';
 import type { BookingWish, Draft } from '@/lib/booking';
+import { pagePath } from '@/lib/paging';
 
 const pathOf = (id: string): string => `/bookings/${encodeURIComponent(id)}`;
 
@@ -19,8 +20,7 @@ export function readBookings(
   cursor: string | null,
   signal: AbortSignal,
 ): Promise<Page<BookingSummary>> {
-  const after = cursor ? `&cursor=${encodeURIComponent(cursor)}` : '';
-  return api.get(`/bookings?role=${role}&tab=${tab}${after}`, { signal });
+  return api.get(pagePath(`/bookings?role=${role}&tab=${tab}`, cursor), { signal });
 }
 
 export interface BookingStep {

@@ -1,5 +1,6 @@
 import type { Page, PublicCaregiver, Review } from '@nearpaw/domain';
 import { api } from '@/lib/api';
+import { pagePath } from '@/lib/paging';
 
 const REVIEWS_PER_PAGE = 5;
 
@@ -13,6 +14,5 @@ export function readReviews(
   cursor: string | null,
   signal: AbortSignal,
 ): Promise<Page<Review>> {
-  const after = cursor ? `&cursor=${encodeURIComponent(cursor)}` : '';
-  return api.get(`${pathOf(id)}/reviews?limit=${REVIEWS_PER_PAGE}${after}`, { signal });
+  return api.get(pagePath(`${pathOf(id)}/reviews?limit=${REVIEWS_PER_PAGE}`, cursor), { signal });
 }

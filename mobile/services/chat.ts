@@ -2,16 +2,15 @@ import type { ChatMessage, Page, Thread } from '@nearpaw/domain';
 import { api } from '@/lib/api';
 import { continuing, withMessage, type History } from '@/lib/chatHistory';
 import { live } from '@/lib/live';
+import { pagePath } from '@/lib/paging';
 
 const PAGE_SIZE = 30;
 const LARGEST_PAGE = 100;
 
 const pathOf = (id: string): string => `/threads/${encodeURIComponent(id)}`;
-const after = (cursor: string | null): string =>
-  cursor ? `&cursor=${encodeURIComponent(cursor)}` : '';
 
 export const readThreads = (cursor: string | null, signal: AbortSignal): Promise<Page<Thread>> =>
-  api.get(`/threads?limit=${PAGE_SIZE}${after(cursor)}`, { signal });
+  api.get(pagePath(`/threads?limit=${PAGE_SIZE}`, cursor), { signal });
 
 export const readThread = (id: string, signal: AbortSignal): Promise<Thread> =>
   api.get(pathOf(id), { signal });
@@ -24,7 +23,8 @@ export const readMessages = (
   cursor: string | null,
   signal: AbortSignal,
   limit = PAGE_SIZE,
-): Promise<History> => api.get(`${pathOf(id)}/messages?limit=${limit}${after(cursor)}`, { signal });
+): Promise<History> =>
+  api.get(pagePath(`${pathOf(id)}/messages?limit=${limit}`, cursor), { signal });
 
 /**
  * The end of a thread, always as the server has it, so never with a gap. It reaches back exactly

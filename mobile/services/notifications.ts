@@ -1,11 +1,11 @@
 import type { InboxItem, MarkReadInput, Page, PushToggles, UnreadCounts } from '@nearpaw/domain';
 import { api } from '@/lib/api';
+import { pagePath } from '@/lib/paging';
 
 const TOGGLES_PATH = '/me/notification-toggles';
 
 export function readInbox(cursor: string | null, signal?: AbortSignal): Promise<Page<InboxItem>> {
-  const after = cursor ? `?cursor=${encodeURIComponent(cursor)}` : '';
-  return api.get(`/notifications${after}`, { signal });
+  return api.get(pagePath('/notifications', cursor), { signal });
 }
 
 export const markInboxRead = (which: MarkReadInput): Promise<UnreadCounts> =>

@@ -1,10 +1,10 @@
 import type { Payouts } from '@nearpaw/domain';
 import { api, serverUrl } from '@/lib/api';
 import { openOutside } from '@/lib/openOutside';
+import { pagePath } from '@/lib/paging';
 
 export function readPayouts(cursor: string | null, signal: AbortSignal): Promise<Payouts> {
-  const after = cursor ? `?cursor=${encodeURIComponent(cursor)}` : '';
-  return api.get(`/me/payouts${after}`, { signal });
+  return api.get(pagePath('/me/payouts', cursor), { signal });
 }
 
 export const openPayoutSetUp = (): Promise<void> =>

@@ -1,13 +1,13 @@
 import type { Page, PetInput, SavedPet } from '@nearpaw/domain';
 import { api } from '@/lib/api';
+import { pagePath } from '@/lib/paging';
 
 /** Every page, since a search for "all my pets" must leave none out. */
 export async function readPets(signal: AbortSignal): Promise<SavedPet[]> {
   const pets: SavedPet[] = [];
   let cursor: string | null = null;
   do {
-    const after: string = cursor ? `&cursor=${encodeURIComponent(cursor)}` : '';
-    const page = await api.get<Page<SavedPet>>(`/pets?limit=100${after}`, { signal });
+    const page: Page<SavedPet> = await api.get(pagePath('/pets?limit=100', cursor), { signal });
     pets.push(...page.items);
     cursor = page.nextCursor;
   } while (cursor);

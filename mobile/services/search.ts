@@ -1,6 +1,7 @@
 import type { SearchResults } from '@nearpaw/domain';
 import { accountStorage } from '@/lib/accountStorage';
 import { api } from '@/lib/api';
+import { pagePath } from '@/lib/paging';
 import type { SearchLinkParams } from '@/lib/search';
 
 export function findCaregivers(
@@ -8,8 +9,7 @@ export function findCaregivers(
   cursor: string | null,
   signal: AbortSignal,
 ): Promise<SearchResults> {
-  const after = cursor ? `&cursor=${encodeURIComponent(cursor)}` : '';
-  return api.get(`/caregivers/search?${query}${after}`, { signal });
+  return api.get(pagePath(`/caregivers/search?${query}`, cursor), { signal });
 }
 
 const LAST_SEARCH = 'last-search';
