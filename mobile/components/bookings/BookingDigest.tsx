@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 import { SERVICES, UNIT_NOUN, type BookingSummary } from '@nearpaw/domain';
 import { Avatar, Icon, StatusPill, Txt } from '@/components/ui';
 import { palette, serviceLook, space, type IconName } from '@/constants';
-import { serverUrl } from '@/lib/api';
 import { stayText } from '@/lib/booking';
 import { countOf, listText } from '@/lib/search';
 import { amountOf } from './moneyWords';
@@ -48,7 +47,7 @@ export function BookingDigest({ booking }: { booking: BookingSummary }): ReactEl
   return (
     <View style={styles.digest}>
       <View style={styles.top}>
-        <Avatar name={displayName} uri={avatarUrl && serverUrl(avatarUrl)} />
+        <Avatar name={displayName} uri={avatarUrl} />
         <View style={styles.who}>
           <Txt bold numberOfLines={2}>
             {displayName}

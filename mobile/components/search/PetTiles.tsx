@@ -4,7 +4,6 @@ import { PET_TYPES, PET_WORDS, type PetKind, type SavedPet } from '@nearpaw/doma
 import { Avatar, Tile } from '@/components/ui';
 import { palette, petIcon, space } from '@/constants';
 import type { FilterTap } from '@/hooks/useFilterTap';
-import { serverUrl } from '@/lib/api';
 import { toggleAnimalType, togglePet, type CareNeed } from '@/lib/search';
 import { TileRow, tileSpeech } from './TileRow';
 
@@ -22,14 +21,7 @@ const SavedPetTile = memo(function SavedPetTile({
   return (
     <Tile
       icon={icon}
-      picture={
-        <Avatar
-          name={pet.name}
-          uri={pet.photoUrl && serverUrl(pet.photoUrl)}
-          icon={icon}
-          size={32}
-        />
-      }
+      picture={<Avatar name={pet.name} uri={pet.photoUrl} icon={icon} size={32} />}
       label={pet.name}
       spoken={`${pet.name}, ${PET_WORDS[pet.type].label.toLowerCase()}, ${pet.weightKg} kg`}
       selected={chosen}

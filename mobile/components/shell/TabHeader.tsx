@@ -3,21 +3,11 @@ import { GradientHeader } from '@/components/ui';
 import { useAccount } from '@/hooks/useAccount';
 import { BellButton } from './BellButton';
 
-type Props = Omit<ComponentProps<typeof GradientHeader>, 'avatar' | 'onBack'>;
+type Props = Omit<ComponentProps<typeof GradientHeader>, 'avatar' | 'onBack' | 'right'>;
 
-/** The head of every tab: the user's avatar, a title, any round buttons in `right`, and the bell. */
-export function TabHeader({ right, ...header }: Props): ReactElement {
+/** The head of every tab: the user's avatar, a title and the bell. */
+export function TabHeader(props: Props): ReactElement {
   const { displayName = '', avatarUrl } = useAccount().data ?? {};
-  return (
-    <GradientHeader
-      {...header}
-      avatar={{ name: displayName, uri: avatarUrl }}
-      right={
-        <>
-          {right}
-          <BellButton />
-        </>
-      }
-    />
-  );
+  const avatar = { name: displayName, uri: avatarUrl };
+  return <GradientHeader {...props} avatar={avatar} right={<BellButton />} />;
 }
