@@ -1,6 +1,7 @@
 import { and, eq, lte, sql, type SQL } from 'drizzle-orm';
 import type { Context } from '../context';
 import { bookings, paymentCalls } from '../db/schema';
+import { workThrough } from '../workThrough';
 import { withLockedBooking } from './lockedBooking';
 import { passDeadlines } from './moveOn';
 import { settleCalls } from './settle';
@@ -47,11 +48,10 @@ export async function runDueBookings(context: Context, stop?: AbortSignal): Prom
     )
     .orderBy(paymentCalls.seq);
   const overdue = await pastDeadline(context, sql`${awaitedCallId} is null`);
-  const errors: unknown[] = [];
-  for (const booking of [...unsettled, ...overdue]) {
-    if (stop?.aborted) break;
-    // One faulty booking must not hold up those behind it.
-    await catchUp(context, booking).catch((error: unknown) => errors.push(error));
-  }
-  if (errors.length > 0) throw new AggregateError(errors, 'Some bookings could not be moved on.');
+  await workThrough(
+    [...unsettled, ...overdue],
+    (booking) => catchUp(context, booking),
+    'Some bookings could not be moved on.',
+    stop,
+  );
 }

@@ -19,6 +19,7 @@ import {
   threads,
 } from '../db/schema';
 import { announce } from '../live/announce';
+import { workThrough } from '../workThrough';
 
 const RETRY_MS = 10 * MINUTE_MS;
 
@@ -101,10 +102,10 @@ export async function eraseAccount(context: Context, userId: string): Promise<vo
 export async function finishErasures(context: Context, stop?: AbortSignal): Promise<void> {
   const { database, clock } = context;
   const due = await database.db.select().from(erasures).where(lte(erasures.tryAfter, clock.now()));
-  const errors: unknown[] = [];
-  for (const { userId } of due) {
-    if (stop?.aborted) break;
-    await eraseAccount(context, userId).catch((error: unknown) => errors.push(error));
-  }
-  if (errors.length > 0) throw new AggregateError(errors, 'Some accounts could not be erased.');
+  await workThrough(
+    due,
+    ({ userId }) => eraseAccount(context, userId),
+    'Some accounts could not be erased.',
+    stop,
+  );
 }
