@@ -1,9 +1,8 @@
 import { spawn, type ChildProcess } from 'node:child_process';
 import { createInterface } from 'node:readline';
-import { PHOTO_SIDE_PX } from '@nearpaw/domain';
+import { PHOTO_SIDE_PX, THUMB_SIDE_PX } from '@nearpaw/domain';
 import { PHOTO_DECODER } from '../paths';
 
-const THUMB_SIDE_PX = 320;
 const DECODE_WITHIN_MS = 60_000;
 
 /** With one arena and a fixed threshold, glibc gives each photo's buffers back to the system. */
