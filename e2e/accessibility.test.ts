@@ -153,7 +153,9 @@ test('search, the map, a caregiver’s profile and checkout, then offline', asyn
   await audit('offline', page.getByText('Offline', { exact: true }));
   await button(page, 'Back').click();
   await tab(page, 'Chat').click();
-  await audit('offline without a copy', page.getByText('Offline', { exact: true }).last());
+  await audit('chats offline', page.getByText('Offline', { exact: true }).last());
+  await tab(page, 'Bookings').click();
+  await audit('offline without a copy', page.getByText('Not saved on this device'));
 });
 
 test('bookings, chat and notifications, on both sides', { timeout: 360_000 }, async () => {
